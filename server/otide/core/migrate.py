@@ -1,0 +1,15 @@
+"""Runs the Alembic migrations that ship inside the package."""
+
+from alembic import command
+from alembic.config import Config
+
+
+def create_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "otide:migrations")
+    return config
+
+
+def migrate_database(database_url: str) -> None:
+    """Upgrade to the newest revision. It starts an event loop, so call it outside one."""
+    command.upgrade(create_alembic_config(database_url), "head")

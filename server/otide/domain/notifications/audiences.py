@@ -1,0 +1,89 @@
+"""Who an alert is for, and the look-up of those parents' preferences and active sessions."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, null, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from otide.core.database import AnyRow, match_any
+from otide.domain.accounts.models import DeviceSession, Parent
+from otide.domain.accounts.validity import SESSION_IS_ACTIVE
+from otide.domain.notifications.models import AlertPrefs
+from otide.domain.schools.models import Child, ParentChildLink
+
+
+@dataclass(frozen=True)
+class ChildAudience:
+    """The parents of one child."""
+
+    child_id: UUID
+
+
+@dataclass(frozen=True)
+class SchoolAudience:
+    """The parents of a school, or of one of its classes, each once."""
+
+    school_id: UUID
+    class_name: str | None = None
+
+
+@dataclass(frozen=True)
+class AccountAudience:
+    parent_id: UUID
+
+
+Audience = ChildAudience | SchoolAudience | AccountAudience
+
+ACTIVE_SESSION_IDS = (
+    select(DeviceSession.id)
+    .where(DeviceSession.parent_id == Parent.id, SESSION_IS_ACTIVE)
+    .correlate(Parent)
+)
+PUSH_SESSION_IDS = ACTIVE_SESSION_IDS.where(DeviceSession.push_token.is_not(None))
+RECIPIENT_ROWS = select(
+    *AlertPrefs.__table__.columns,
+    func.array(ACTIVE_SESSION_IDS.scalar_subquery()).label("session_ids"),
+    func.array(PUSH_SESSION_IDS.scalar_subquery()).label("push_session_ids"),
+).join_from(Parent, AlertPrefs)
+LINKED_RECIPIENT_ROWS = (
+    RECIPIENT_ROWS.add_columns(Child.school_id, ParentChildLink.child_id)
+    .join(ParentChildLink, ParentChildLink.phone == Parent.phone)
+    .join(Child)
+)
+
+
+async def find_recipients(
+    database: AsyncSession, *, audiences: Collection[Audience], now: datetime
+) -> defaultdict[Audience, dict[UUID, AnyRow]]:
+    """Return the recipient rows of each audience, by parent id.
+
+    One statement resolves all the child audiences, since a batch of scans has hundreds.
+    """
+    recipients: defaultdict[Audience, dict[UUID, AnyRow]] = defaultdict(dict)
+    child_ids = []
+    for audience in audiences:
+        match audience:
+            case ChildAudience(child_id):
+                child_ids.append(child_id)
+                continue
+            case SchoolAudience(school_id, class_name):
+                statement = LINKED_RECIPIENT_ROWS.where(Child.school_id == school_id)
+                if class_name is not None:
+                    statement = statement.where(
+                        func.lower(Child.class_name) == func.lower(class_name)
+                    )
+            case AccountAudience(parent_id):
+                statement = RECIPIENT_ROWS.add_columns(null().label("school_id")).where(
+                    Parent.id == parent_id
+                )
+        for row in await database.execute(statement, {"now": now}):
+            recipients[audience][row.parent_id] = row
+    if child_ids:
+        statement = LINKED_RECIPIENT_ROWS.where(match_any(ParentChildLink.child_id, child_ids))
+        for row in await database.execute(statement, {"now": now}):
+            recipients[ChildAudience(row.child_id)][row.parent_id] = row
+    return recipients

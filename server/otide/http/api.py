@@ -1,0 +1,36 @@
+"""The FastAPI configuration shared by both APIs."""
+
+from collections.abc import Sequence
+from importlib.metadata import version
+
+from fastapi import APIRouter, FastAPI
+from starlette.types import Lifespan
+
+from otide.http.errors import ErrorResponse, add_error_handlers
+
+
+def create_api(
+    *,
+    title: str,
+    routers: Sequence[APIRouter],
+    base_path: str = "/",
+    lifespan: Lifespan[FastAPI] | None = None,
+) -> FastAPI:
+    api = FastAPI(
+        title=title,
+        version=version("otide"),
+        servers=[{"url": base_path}],
+        lifespan=lifespan,
+        # The interactive pages load their scripts from a third-party host.
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "The request was refused"},
+            "5XX": {"model": ErrorResponse, "description": "The request failed"},
+        },
+    )
+    add_error_handlers(api)
+    for router in routers:
+        api.include_router(router)
+    return api
