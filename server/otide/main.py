@@ -4,17 +4,21 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import Lifespan
 
-from otide.adapters.registry import Adapters
+from otide.adapters.registry import Adapters, load_adapters
 from otide.core.clock import Clock, SystemClock
 from otide.core.database import open_pool
 from otide.core.listener import listen_to_channel
+from otide.core.logs import configure_logging
 from otide.core.settings import Settings
 from otide.domain.notifications.subscriptions import SubscriptionRegistry
 from otide.domain.notifications.updates import UPDATES_CHANNEL
 from otide.http.api import create_api
+from otide.http.body_limit import BodyLimitMiddleware
 from otide.http.dependencies import ServerContext
+from otide.http.request_log import RequestLogMiddleware
 from otide.parent_api.routers import PARENT_ROUTERS
 from otide.school_api.routers import SCHOOL_ROUTERS
 
@@ -31,7 +35,6 @@ def create_school_api() -> FastAPI:
 
 def create_app(settings: Settings, adapters: Adapters, clock: Clock) -> FastAPI:
     """Serve the Parent API at the root and the School API under SCHOOL_API_PATH."""
-    school_api = create_school_api()
 
     @asynccontextmanager
     async def open_context(app: FastAPI) -> AsyncIterator[None]:
@@ -45,16 +48,21 @@ def create_app(settings: Settings, adapters: Adapters, clock: Clock) -> FastAPI:
                 on_connect=subscriptions.request_revalidation,
             ),
         ):
-            context = ServerContext(settings, adapters, clock, pool, subscriptions)
-            app.state.context = context
-            school_api.state.context = context
+            app.state.context = ServerContext(settings, adapters, clock, pool, subscriptions)
             yield
 
     app = create_parent_api(lifespan=open_context)
+    school_api = create_school_api()
+    school_api.state = app.state
     app.mount(SCHOOL_API_PATH, school_api)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 
 def create_production_app() -> FastAPI:
     """The factory that each `otide serve` process calls."""
-    return create_app(Settings(), Adapters(code_senders={}, push_sender=None), SystemClock())
+    configure_logging()
+    clock = SystemClock()
+    return create_app(Settings.load_required(), load_adapters(clock), clock)

@@ -26,10 +26,12 @@ def get_lagos_instant(day: date, time_of_day: time) -> datetime:
     return datetime.combine(day, time_of_day, LAGOS)
 
 
-def get_day_bounds(day: date) -> dict[str, datetime]:
-    """Return the `day_start` (inclusive) and `day_end` (exclusive) bind parameters of `day`."""
-    day_start = get_lagos_instant(day, time.min)
-    return {"day_start": day_start, "day_end": day_start + timedelta(days=1)}
+def get_day_bounds(day: date, last_day: date | None = None) -> dict[str, datetime]:
+    """Return the `day_start` and exclusive `day_end` bind parameters of one day or a range."""
+    return {
+        "day_start": get_lagos_instant(day, time.min),
+        "day_end": get_lagos_instant(last_day or day, time.min) + timedelta(days=1),
+    }
 
 
 def format_time_of_day(time_of_day: time) -> str:

@@ -1,12 +1,23 @@
 """The base model and field types shared by the APIs and the roster import."""
 
-from datetime import date
+import re
+from datetime import date, time
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, EmailStr, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    ConfigDict,
+    EmailStr,
+    Field,
+    PlainValidator,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
 
 from otide.core.phone import normalize_phone
+
+TIME_OF_DAY_PATTERN = r"^([01][0-9]|2[0-3]):[0-5][0-9](:00)?$"
 
 
 class Schema(BaseModel):
@@ -22,10 +33,27 @@ def constrain_text(*, max_length: int, min_length: int = 1) -> StringConstraints
     )
 
 
+def parse_time_of_day(value: object) -> time:
+    if not isinstance(value, str) or not re.fullmatch(TIME_OF_DAY_PATTERN, value):
+        raise ValueError("must be a 24-hour Lagos time, such as 08:30")
+    return time.fromisoformat(value)
+
+
 Identifier = Annotated[str, constrain_text(max_length=100)]
 ShortText = Annotated[str, constrain_text(max_length=120)]
 LongText = Annotated[str, constrain_text(max_length=500)]
+OptionalNote = Annotated[
+    Annotated[str, constrain_text(min_length=0, max_length=1000)] | None,
+    AfterValidator(lambda text: text or None),
+]
 Phone = Annotated[str, constrain_text(max_length=40), AfterValidator(normalize_phone)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 # The bounds keep date arithmetic clear of overflow.
 CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2200, 1, 1))]
+TimeOfDay = Annotated[
+    time,
+    PlainValidator(
+        parse_time_of_day,
+        json_schema_input_type=Annotated[str, Field(pattern=TIME_OF_DAY_PATTERN)],
+    ),
+]

@@ -26,7 +26,10 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def connect_and_migrate() -> None:
-    database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+    database_url = (
+        context.config.attributes.get("database_url")
+        or DatabaseSettings.load_required().database_url
+    )
     async with open_pool(database_url) as pool, pool.engine.connect() as connection:
         await connection.run_sync(run_migrations)
 

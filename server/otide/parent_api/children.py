@@ -9,10 +9,10 @@ from otide.domain.overview.service import list_child_overviews
 from otide.domain.roster.records import ExtraField
 from otide.domain.schools.models import FeeStatus
 from otide.http.dependencies import Database, Now
+from otide.http.request_schemas import RequestSummaryResponse
 from otide.parent_api.cards import CardResponse
 from otide.parent_api.dependencies import Caller
 from otide.parent_api.events import EventResponse
-from otide.parent_api.requests import RequestSummaryResponse
 from otide.parent_api.wallets import WalletResponse
 
 router = APIRouter(tags=["Children"])
@@ -40,10 +40,13 @@ class ChildResponse(Schema):
     extra_fields: list[ExtraField]
     school: SchoolResponse
     cards: list[CardResponse]
-    day: date = Field(description="The Lagos date that the values for today refer to")
     wallet: WalletResponse | None
     today_events: list[EventResponse]
     open_requests: list[RequestSummaryResponse]
+    has_approved_absence: bool
+    missed_arrival_deadline: str | None = Field(
+        description="The deadline (HH:MM) that passed with no arrival recorded"
+    )
 
 
 @router.get("/children")

@@ -1,3 +1,31 @@
-from otide.parent_api import authentication, children, health, updates
+from otide.parent_api import (
+    accounts,
+    authentication,
+    cards,
+    children,
+    events,
+    guardians,
+    health,
+    inbox,
+    preferences,
+    push,
+    requests,
+    updates,
+    wallets,
+)
 
-PARENT_ROUTERS = [children.router, updates.router, authentication.router, health.router]
+PARENT_ROUTERS = [
+    children.router,
+    inbox.router,
+    events.router,
+    wallets.router,
+    requests.router,
+    guardians.router,
+    cards.router,
+    updates.router,
+    preferences.router,
+    push.router,
+    accounts.router,
+    authentication.router,
+    health.router,
+]

@@ -3,9 +3,11 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from otide.core.pagination import Cursor
 from otide.core.schema import Schema
 from otide.domain.cards.issuing import NewCard, issue_card
 from otide.domain.cards.models import BlockedReason, CardKind, CardStatus
+from otide.domain.cards.queries import list_school_cards
 from otide.domain.cards.usability import list_denied_serial_numbers
 from otide.http.dependencies import Database, Now
 from otide.school_api.dependencies import CallingSchool
@@ -23,6 +25,23 @@ class CardResponse(Schema):
     issued_at: datetime
     blocked_reason: BlockedReason | None
     blocked_at: datetime | None
+
+
+class CardPageResponse(Schema):
+    items: list[CardResponse]
+    next_cursor: str | None
+
+
+@router.get("/cards")
+async def get_cards(
+    school: CallingSchool,
+    database: Database,
+    status: CardStatus | None = None,
+    cursor: Cursor | None = None,
+) -> CardPageResponse:
+    """List the cards, newest first. `status=blocked` gives those that await a replacement."""
+    page = await list_school_cards(database, school=school, status=status, cursor=cursor)
+    return CardPageResponse.model_validate(page)
 
 
 @router.post("/cards", status_code=201)

@@ -1,3 +1,21 @@
-from otide.school_api import cards, scans, students
+from otide.school_api import (
+    announcements,
+    calendar,
+    cards,
+    guardians,
+    requests,
+    scans,
+    store,
+    students,
+)
 
-SCHOOL_ROUTERS = [scans.router, students.router, cards.router]
+SCHOOL_ROUTERS = [
+    scans.router,
+    store.router,
+    students.router,
+    cards.router,
+    guardians.router,
+    requests.router,
+    announcements.router,
+    calendar.router,
+]

@@ -1,9 +1,11 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter
 from pydantic import Field
 
 from otide.core.schema import Schema
+from otide.domain.attendance.history import retract_event
 from otide.domain.attendance.recording import record_scans
 from otide.domain.attendance.scans import Scan, ScanResult
 from otide.http.dependencies import Database, Now
@@ -27,3 +29,9 @@ async def post_scans(
     """Record gate scans. Each has its own result, and resending one is safe."""
     results = await record_scans(database, school=school, scans=body.scans, now=now)
     return ScanResultsResponse(results=results)
+
+
+@router.delete("/events/{event_id}", status_code=204)
+async def delete_event(event_id: UUID, school: CallingSchool, database: Database, now: Now) -> None:
+    """Remove a wrong scan. For one of today's, the parents get a correction."""
+    await retract_event(database, school=school, event_id=event_id, now=now)

@@ -9,8 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from otide.core.errors import DomainError, ErrorCode
 from otide.domain.accounts.caller import ParentCaller
 from otide.domain.accounts.models import DevicePlatform, DeviceSession, Parent
+from otide.domain.accounts.service import list_sessions
 from otide.domain.accounts.validity import SESSION_IS_UNEXPIRED
-from otide.domain.notifications.models import AlertPrefs
+from otide.domain.notifications.audiences import AccountAudience
+from otide.domain.notifications.deep_links import SESSIONS_LINK
+from otide.domain.notifications.models import AlertKind, AlertPrefs
+from otide.domain.notifications.service import Alert, notify_parents
+from otide.domain.notifications.updates import publish_parent_changes
 
 # Bounds the writes that read requests cause.
 LAST_ACTIVE_RESOLUTION = timedelta(minutes=5)
@@ -54,6 +59,7 @@ async def open_session(
     )
     database.add(session)
     await database.flush()
+    await _alert_other_sessions(database, session=session, phone=phone, now=now)
     return session
 
 
@@ -72,3 +78,21 @@ async def authenticate_session(
         # Releases the row lock, which would deadlock two sessions that revoke each other.
         await database.commit()
     return ParentCaller(parent_id=state.parent_id, session_id=session_id, phone=state.phone)
+
+
+async def _alert_other_sessions(
+    database: AsyncSession, *, session: DeviceSession, phone: str, now: datetime
+) -> None:
+    caller = ParentCaller(parent_id=session.parent_id, session_id=session.id, phone=phone)
+    if all(row.is_current for row in await list_sessions(database, caller=caller, now=now)):
+        return
+    alert = Alert(
+        audience=AccountAudience(session.parent_id),
+        kind=AlertKind.SECURITY,
+        title="New sign-in",
+        body=f"{session.device_name} signed in to your account.",
+        deep_link=SESSIONS_LINK,
+        excluded_session_id=session.id,
+    )
+    await notify_parents(database, alerts=[alert], now=now)
+    await publish_parent_changes(database, parent_ids=[session.parent_id], paths=["/sessions"])

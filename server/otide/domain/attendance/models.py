@@ -1,4 +1,4 @@
-from datetime import date, datetime, time
+from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -41,4 +41,3 @@ class MissedArrival(Model):
 
     child_id: Mapped[UUID] = mapped_column(ForeignKey("children.id"), primary_key=True)
     day: Mapped[date] = mapped_column(primary_key=True)
-    deadline: Mapped[time]

@@ -1,10 +1,15 @@
 """Attendance events as parents see them."""
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import and_, bindparam, select
 
 from otide.domain.attendance.models import AttendanceEvent
 
 # Takes the `day_start` and `day_end` bind parameters.
+IS_IN_DAY_RANGE = and_(
+    AttendanceEvent.deleted_at.is_(None),
+    AttendanceEvent.at >= bindparam("day_start"),
+    AttendanceEvent.at < bindparam("day_end"),
+)
 EVENT_ROWS = (
     select(
         AttendanceEvent.id,
@@ -15,10 +20,6 @@ EVENT_ROWS = (
         AttendanceEvent.adult_name,
         AttendanceEvent.adult_relation,
     )
-    .where(
-        AttendanceEvent.deleted_at.is_(None),
-        AttendanceEvent.at >= bindparam("day_start"),
-        AttendanceEvent.at < bindparam("day_end"),
-    )
+    .where(IS_IN_DAY_RANGE)
     .order_by(AttendanceEvent.at, AttendanceEvent.type)
 )

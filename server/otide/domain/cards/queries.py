@@ -2,12 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from otide.core.database import AnyRow
+from otide.core.pagination import SCHOOL_PAGE_SIZE, Page, PagedQuery
 from otide.domain.cards.models import Card, CardStatus
 from otide.domain.guardians.models import Guardian, GuardianStatus
+from otide.domain.schools.models import School
 
 SERIAL_SUFFIX_LENGTH = 4
 
@@ -30,6 +32,21 @@ CURRENT_CARD_ROWS = CARD_ROWS.where(
     Card.status != CardStatus.REPLACED,
     or_(Card.guardian_id.is_(None), Guardian.status == GuardianStatus.APPROVED),
 ).order_by(Card.kind, Card.issued_at, Card.serial_number)
+
+
+SCHOOL_CARD_PAGES = PagedQuery(
+    CARD_ROWS.where(Card.school_id == bindparam("school_id")),
+    instant_column=Card.issued_at,
+    id_column=Card.id,
+    page_size=SCHOOL_PAGE_SIZE,
+)
+
+
+async def list_school_cards(
+    database: AsyncSession, *, school: School, status: CardStatus | None, cursor: str | None
+) -> Page:
+    query = SCHOOL_CARD_PAGES if status is None else SCHOOL_CARD_PAGES.where(Card.status == status)
+    return await query.fetch_page(database, cursor=cursor, school_id=school.id)
 
 
 async def get_card_row(database: AsyncSession, *, card_id: UUID) -> AnyRow:

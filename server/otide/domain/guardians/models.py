@@ -16,7 +16,7 @@ class GuardianStatus(StrEnum):
 
 
 class Guardian(Model):
-    """An adult who may collect one child. REJECTED and REMOVED are final."""
+    """An adult who may collect one child. Only a PENDING guardian can become APPROVED."""
 
     __tablename__ = "guardians"
     __table_args__ = (

@@ -6,13 +6,13 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, null, select
+from sqlalchemy import ColumnElement, func, null, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from otide.core.database import AnyRow, match_any
 from otide.domain.accounts.models import DeviceSession, Parent
 from otide.domain.accounts.validity import SESSION_IS_ACTIVE
-from otide.domain.notifications.models import AlertPrefs
+from otide.domain.notifications.models import AlertPrefs, InboxItem, PushDelivery
 from otide.domain.schools.models import Child, ParentChildLink
 
 
@@ -29,6 +29,12 @@ class SchoolAudience:
 
     school_id: UUID
     class_name: str | None = None
+
+    def build_child_condition(self) -> ColumnElement[bool]:
+        is_in_school = Child.school_id == self.school_id
+        if self.class_name is None:
+            return is_in_school
+        return is_in_school & (func.lower(Child.class_name) == func.lower(self.class_name))
 
 
 @dataclass(frozen=True)
@@ -56,6 +62,22 @@ LINKED_RECIPIENT_ROWS = (
 )
 
 
+def build_access_condition(model: type[InboxItem | PushDelivery]) -> ColumnElement[bool]:
+    """Match the rows whose child, or else whose school, the outer query's Parent is linked to."""
+    is_linked = (
+        select(ParentChildLink.child_id)
+        .join(Child)
+        .where(
+            ParentChildLink.phone == Parent.phone,
+            Child.school_id == model.school_id,
+            or_(model.child_id.is_(None), model.child_id == Child.id),
+        )
+        .correlate(Parent, model)
+        .exists()
+    )
+    return or_(model.school_id.is_(None), is_linked)
+
+
 async def find_recipients(
     database: AsyncSession, *, audiences: Collection[Audience], now: datetime
 ) -> defaultdict[Audience, dict[UUID, AnyRow]]:
@@ -70,12 +92,8 @@ async def find_recipients(
             case ChildAudience(child_id):
                 child_ids.append(child_id)
                 continue
-            case SchoolAudience(school_id, class_name):
-                statement = LINKED_RECIPIENT_ROWS.where(Child.school_id == school_id)
-                if class_name is not None:
-                    statement = statement.where(
-                        func.lower(Child.class_name) == func.lower(class_name)
-                    )
+            case SchoolAudience():
+                statement = LINKED_RECIPIENT_ROWS.where(audience.build_child_condition())
             case AccountAudience(parent_id):
                 statement = RECIPIENT_ROWS.add_columns(null().label("school_id")).where(
                     Parent.id == parent_id

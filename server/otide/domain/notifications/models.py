@@ -68,6 +68,7 @@ class PushDelivery(Model):
     """An outbox row: one alert that has not reached one session's push gateway yet."""
 
     __tablename__ = "push_outbox"
+    __table_args__ = (Index(None, "next_attempt_at", "id"),)
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     # The same over SSE and in every attempt, so that the phone shows the alert once.
@@ -83,5 +84,5 @@ class PushDelivery(Model):
     body: Mapped[str]
     deep_link: Mapped[str]
     attempt_count: Mapped[int] = mapped_column(default=0)
-    next_attempt_at: Mapped[datetime] = mapped_column(index=True)
+    next_attempt_at: Mapped[datetime]
     expires_at: Mapped[datetime]

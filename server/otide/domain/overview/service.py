@@ -3,12 +3,16 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import Date, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from otide.core.clock import get_day_bounds, get_lagos_date
 from otide.core.database import AnyRow, select_json_array, select_json_object
 from otide.domain.accounts.caller import ParentCaller
+from otide.domain.attendance.missed_arrivals import (
+    HAS_APPROVED_ABSENCE,
+    MISSED_DEADLINE,
+    get_deadline_parameters,
+)
 from otide.domain.attendance.models import AttendanceEvent
 from otide.domain.attendance.queries import EVENT_ROWS
 from otide.domain.cards.models import Card
@@ -39,7 +43,8 @@ CHILD_OVERVIEW_ROWS = (
         Child.allergies,
         Child.fee_status,
         Child.extra_fields,
-        bindparam("day", type_=Date).label("day"),
+        HAS_APPROVED_ABSENCE.label("has_approved_absence"),
+        MISSED_DEADLINE.label("missed_arrival_deadline"),
         select_json_object(CHILD_SCHOOL.correlate(School)).label("school"),
         select_json_object(CHILD_WALLET.correlate(Child, School)).label("wallet"),
         select_json_array(CHILD_CARDS.correlate(Child)).label("cards"),
@@ -57,6 +62,5 @@ async def list_child_overviews(
     database: AsyncSession, *, caller: ParentCaller, now: datetime
 ) -> Sequence[AnyRow]:
     """Return the caller's children, oldest first."""
-    today = get_lagos_date(now)
-    parameters = {"phone": caller.phone, "day": today, **get_day_bounds(today)}
+    parameters = {"phone": caller.phone, **get_deadline_parameters(now)}
     return (await database.execute(CHILD_OVERVIEW_ROWS, parameters)).all()

@@ -4,22 +4,24 @@ from collections.abc import Collection, Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from otide.core.database import match_any
 from otide.domain.accounts.models import Parent
 from otide.domain.guardians.models import Guardian, GuardianStatus
+from otide.domain.notifications.audiences import build_access_condition
 from otide.domain.notifications.models import InboxItem
 from otide.domain.notifications.updates import publish_parent_changes
+from otide.domain.requests.transitions import flag_early_pickups
 from otide.domain.roster.records import ParentRecord
-from otide.domain.schools.models import Child, ParentChildLink
+from otide.domain.schools.models import ParentChildLink
 
 
 async def sync_parents(
     database: AsyncSession,
     *,
-    parents_by_child_id: Mapping[UUID, Sequence[ParentRecord]],
+    parents_by_child_id: Mapping[UUID, Mapping[int, ParentRecord]],
     now: datetime,
 ) -> set[UUID]:
     """Make each child's links match its records, and return the ids of the changed children."""
@@ -30,7 +32,7 @@ async def sync_parents(
 
     links: list[ParentChildLink] = []
     for child_id, records in parents_by_child_id.items():
-        for parent_index, record in enumerate(records):
+        for parent_index, record in records.items():
             link = unlisted_links.pop((child_id, record.phone), None)
             if link is None:
                 link = ParentChildLink(child_id=child_id)
@@ -88,6 +90,8 @@ async def _sync_guardians(
     for guardian in unlisted_guardians.values():
         guardian.status = GuardianStatus.REMOVED
         guardian.removed_at = now
+    removed_ids = [guardian.id for guardian in unlisted_guardians.values()]
+    await flag_early_pickups(database, removed_guardian_ids=removed_ids, now=now)
 
 
 async def _purge_inboxes(database: AsyncSession, *, phones: Collection[str]) -> None:
@@ -95,22 +99,11 @@ async def _purge_inboxes(database: AsyncSession, *, phones: Collection[str]) -> 
     parent_ids = list(
         await database.scalars(select(Parent.id).where(match_any(Parent.phone, phones)))
     )
-    has_access = (
-        select(ParentChildLink)
-        .join(Child)
-        .join(Parent, Parent.phone == ParentChildLink.phone)
-        .where(
-            Parent.id == InboxItem.parent_id,
-            Child.school_id == InboxItem.school_id,
-            or_(InboxItem.child_id.is_(None), InboxItem.child_id == Child.id),
-        )
-        .exists()
-    )
     await database.execute(
         delete(InboxItem).where(
             match_any(InboxItem.parent_id, parent_ids),
-            InboxItem.school_id.is_not(None),
-            ~has_access,
+            Parent.id == InboxItem.parent_id,
+            ~build_access_condition(InboxItem),
         )
     )
     await publish_parent_changes(database, parent_ids=parent_ids, paths=["/children", "/inbox"])

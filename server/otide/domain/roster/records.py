@@ -47,3 +47,6 @@ class StudentRecord(Schema):
         if find_duplicates(parent.phone for parent in parents):
             raise ValueError("two parents of one student have the same phone number")
         return parents
+
+    def get_parents_by_index(self) -> dict[int, ParentRecord]:
+        return dict(enumerate(self.parents))

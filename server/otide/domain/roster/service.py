@@ -5,19 +5,17 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from otide.core.database import acquire_advisory_lock, insert_rows, match_any, select_json_array
-from otide.core.pagination import Page, fetch_page
+from otide.core.pagination import SCHOOL_PAGE_SIZE, Page, PagedQuery
 from otide.domain.notifications.updates import publish_child_changes
 from otide.domain.roster.parents import sync_parents
 from otide.domain.roster.records import StudentRecord
 from otide.domain.schools.models import Child, ParentChildLink, School
 from otide.domain.schools.scope import get_child_for_school
 from otide.domain.wallets.models import Wallet
-
-STUDENT_PAGE_SIZE = 500
 
 STUDENT_ROWS = select(
     *Child.__table__.columns,
@@ -27,6 +25,12 @@ STUDENT_ROWS = select(
         .order_by(ParentChildLink.parent_index)
         .correlate(Child)
     ).label("parents"),
+)
+STUDENT_PAGES = PagedQuery(
+    STUDENT_ROWS.where(Child.school_id == bindparam("school_id"), Child.withdrawn_at.is_(None)),
+    instant_column=Child.created_at,
+    id_column=Child.id,
+    page_size=SCHOOL_PAGE_SIZE,
 )
 
 
@@ -80,7 +84,8 @@ async def upsert_students(
         database, model=Wallet, rows=[{"child_id": child_id} for child_id in created_ids]
     )
     parents_by_child_id = {
-        child.id: record.parents for child, record in zip(children, records, strict=True)
+        child.id: record.get_parents_by_index()
+        for child, record in zip(children, records, strict=True)
     }
     changed_ids |= await sync_parents(database, parents_by_child_id=parents_by_child_id, now=now)
     await publish_child_changes(database, child_ids=changed_ids, subresources=["guardians"])
@@ -92,14 +97,7 @@ async def upsert_students(
 
 
 async def list_students(database: AsyncSession, *, school: School, cursor: str | None) -> Page:
-    return await fetch_page(
-        database,
-        statement=STUDENT_ROWS.where(Child.school_id == school.id, Child.withdrawn_at.is_(None)),
-        instant_column=Child.created_at,
-        id_column=Child.id,
-        cursor=cursor,
-        page_size=STUDENT_PAGE_SIZE,
-    )
+    return await STUDENT_PAGES.fetch_page(database, cursor=cursor, school_id=school.id)
 
 
 async def withdraw_student(
@@ -109,4 +107,4 @@ async def withdraw_student(
     await lock_roster(database, school=school)
     child = await get_child_for_school(database, school=school, child_id=child_id)
     child.withdrawn_at = child.withdrawn_at or now
-    await sync_parents(database, parents_by_child_id={child.id: []}, now=now)
+    await sync_parents(database, parents_by_child_id={child.id: {}}, now=now)

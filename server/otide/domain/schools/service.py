@@ -2,11 +2,16 @@
 
 import hashlib
 import secrets
+from collections.abc import Mapping
+from typing import Annotated
+from uuid import UUID
 
+from pydantic import AfterValidator
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from otide.core.errors import DomainError, ErrorCode
+from otide.core.errors import DomainError, ErrorCode, NotFoundError
+from otide.core.phone import normalize_office_phone
 from otide.core.schema import Email, Schema, ShortText
 from otide.domain.schools.models import School
 
@@ -16,7 +21,7 @@ SCHOOL_BY_KEY = select(School).where(School.api_key_hash == bindparam("api_key_h
 class SchoolProfile(Schema):
     name: ShortText
     email: Email | None = None
-    phone: ShortText | None = None
+    phone: Annotated[str, AfterValidator(normalize_office_phone)] | None = None
     has_store: bool = False
     has_pickup_cards: bool = False
 
@@ -40,6 +45,28 @@ async def create_school(database: AsyncSession, *, profile: SchoolProfile) -> tu
     database.add(school)
     await database.flush()
     return school, api_key
+
+
+async def get_school(database: AsyncSession, *, school_id: UUID) -> School:
+    school = await database.get(School, school_id)
+    if school is None:
+        raise NotFoundError("School", school_id)
+    return school
+
+
+async def update_school(
+    database: AsyncSession, *, school_id: UUID, changes: Mapping[str, object]
+) -> SchoolProfile:
+    school = await get_school(database, school_id=school_id)
+    stored_values = SchoolProfile.model_validate(school).model_dump()
+    profile = SchoolProfile.model_validate({**stored_values, **changes})
+    for name, value in profile:
+        setattr(school, name, value)
+    return profile
+
+
+async def rotate_api_key(database: AsyncSession, *, school_id: UUID) -> str:
+    return assign_api_key(await get_school(database, school_id=school_id))
 
 
 async def authenticate_school(database: AsyncSession, *, api_key: str) -> School:

@@ -1,8 +1,9 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID
 
+from pydantic import Field
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
@@ -10,6 +11,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from otide.core.database import Model, PrimaryKey
 
 MAX_DAILY_LIMIT_KOBO = 5_000_000
+MAX_AMOUNT_KOBO = 1_000_000_000
+
+AmountKobo = Annotated[int, Field(strict=True, ge=1, le=MAX_AMOUNT_KOBO)]
 
 
 class LedgerEntryKind(StrEnum):

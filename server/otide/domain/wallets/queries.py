@@ -1,8 +1,14 @@
 """Wallets as parents see them. The statements take `day_start` and `day_end` bind parameters."""
 
+from datetime import datetime
+from uuid import UUID
+
 from sqlalchemy import BigInteger, bindparam, exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from otide.core.clock import get_day_bounds, get_lagos_date
+from otide.core.database import AnyRow
 from otide.domain.wallets.models import LedgerEntry, LedgerEntryKind, Wallet
 
 Refund = aliased(LedgerEntry)
@@ -26,3 +32,9 @@ WALLET_ROWS = select(
     Wallet.low_balance_kobo,
     SPENT_TODAY_KOBO.label("spent_today_kobo"),
 )
+WALLET_ROW = WALLET_ROWS.where(Wallet.child_id == bindparam("child_id"))
+
+
+async def get_wallet_row(database: AsyncSession, *, child_id: UUID, now: datetime) -> AnyRow:
+    parameters = {"child_id": child_id, **get_day_bounds(get_lagos_date(now))}
+    return (await database.execute(WALLET_ROW, parameters)).one()

@@ -279,7 +279,6 @@ def upgrade() -> None:
         "missed_arrivals",
         sa.Column("child_id", sa.Uuid(), nullable=False),
         sa.Column("day", sa.Date(), nullable=False),
-        sa.Column("deadline", sa.Time(), nullable=False),
         sa.ForeignKeyConstraint(
             ["child_id"], ["children.id"], name=op.f("fk_missed_arrivals_child_id")
         ),
@@ -343,7 +342,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_push_outbox")),
     )
     op.create_index(
-        op.f("ix_push_outbox_next_attempt_at"), "push_outbox", ["next_attempt_at"], unique=False
+        op.f("ix_push_outbox_next_attempt_at_id"),
+        "push_outbox",
+        ["next_attempt_at", "id"],
+        unique=False,
     )
     op.create_index(op.f("ix_push_outbox_session_id"), "push_outbox", ["session_id"], unique=False)
     op.create_table(
