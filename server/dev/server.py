@@ -4,6 +4,7 @@ import asyncio
 from contextlib import suppress
 
 import click
+import structlog
 import uvicorn
 from pydantic import SecretStr
 from starlette.middleware.cors import CORSMiddleware
@@ -14,6 +15,7 @@ from dev.seed.families import TEST_LOGINS
 from dev.seed.run import seed_database
 from otide.core.clock import SystemClock
 from otide.core.settings import Settings
+from otide.jobs.worker import run_worker
 from otide.main import create_app
 
 DEV_SECRET_KEY = SecretStr("development-only-secret-key-0123456789")
@@ -35,7 +37,12 @@ async def run_server(settings: Settings, *, host: str, port: int) -> None:
         allow_headers=["*"],
         expose_headers=["Retry-After"],
     )
-    await uvicorn.Server(uvicorn.Config(app, host=host, port=port, access_log=False)).serve()
+    async with asyncio.TaskGroup() as tasks:
+        worker = tasks.create_task(
+            run_worker(database_url=settings.database_url, sender=adapters.push_sender, clock=clock)
+        )
+        await uvicorn.Server(uvicorn.Config(app, host=host, port=port, access_log=False)).serve()
+        worker.cancel()
 
 
 @click.command()
@@ -48,6 +55,8 @@ def main(host: str, port: int, scratch_database: str | None) -> None:
         drop_database(database_url)
     prepare_database(database_url)
     settings = Settings(database_url=database_url, secret_key=DEV_SECRET_KEY)
+    # Request logs would bury the sign-in codes.
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     with suppress(KeyboardInterrupt):
         asyncio.run(run_server(settings, host=host, port=port))
 

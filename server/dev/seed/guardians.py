@@ -2,12 +2,15 @@
 
 from datetime import datetime, timedelta
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.seed.portraits import draw_portrait
 from otide.domain.accounts.models import Parent
 from otide.domain.cards.issuing import NewCard, issue_card
 from otide.domain.cards.models import CardKind
 from otide.domain.guardians.models import Guardian, GuardianStatus
+from otide.domain.guardians.photos import store_photo
 from otide.domain.schools.models import Child, School
 
 PICKUP_CARD_SERIAL_NUMBER = "74009035"
@@ -66,3 +69,9 @@ async def add_applications(
         now=now,
     )
     return aunt
+
+
+async def add_missing_photos(database: AsyncSession) -> None:
+    guardians = await database.scalars(select(Guardian).where(Guardian.photo_version.is_(None)))
+    for guardian in guardians:
+        await store_photo(database, guardian=guardian, upload=draw_portrait(guardian.full_name))

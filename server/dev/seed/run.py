@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed import families
 from dev.seed.correspondence import add_inbox_items, add_requests, get_office_time
-from dev.seed.guardians import add_applications, add_aunt
+from dev.seed.guardians import add_applications, add_aunt, add_missing_photos
 from dev.seed.history import HISTORY_LENGTH, extend_attendance, extend_ledger
 from otide.core.clock import get_day_bounds, get_lagos_date
 from otide.core.database import open_pool
@@ -30,6 +30,7 @@ async def seed_database(database_url: str, *, now: datetime) -> None:
                 enrolled_at = now - HISTORY_LENGTH - timedelta(days=30)
                 await _add_school(database, seed_school=seed_school, now=enrolled_at)
             await _add_okafor_account(database, now=now)
+            await add_missing_photos(database)
         await _extend_history(database, now=now)
 
 
