@@ -1,15 +1,17 @@
 import os
 from contextlib import AsyncExitStack, contextmanager
+from dataclasses import replace
 
 import httpx
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, text
 
 from dev.databases import drop_database, get_database_url, prepare_database
 from otide.adapters.registry import Adapters
 from otide.core.database import Model
 from otide.core.settings import Settings
 from otide.domain.authentication.senders import CodeChannel
+from otide.domain.notifications.outbox import deliver_push_batch
 from otide.domain.schools import service as schools
 from otide.main import create_app
 from tests.support.clients import (
@@ -20,8 +22,10 @@ from tests.support.clients import (
     ParentClient,
     SchoolClient,
     build_parent,
+    read_json,
 )
-from tests.support.fakes import FakeClock, FakeCodeSender, FakePushSender
+from tests.support.fakes import SECRET_KEY, FakeClock, FakeCodeSender, FakePushSender
+from tests.support.gateway import Gateway
 from tests.support.servers import serve_asgi_app
 
 
@@ -33,9 +37,12 @@ def database_url():
     drop_database(url)
 
 
-@pytest.fixture
-def settings(database_url):
-    return Settings(database_url=database_url, secret_key="s" * 32)
+@pytest.fixture(scope="session")
+async def started_app(database_url):
+    settings = Settings(database_url=database_url, secret_key=SECRET_KEY)
+    app = create_app(settings, Adapters({}, None), FakeClock())
+    async with app.router.lifespan_context(app):
+        yield app
 
 
 @pytest.fixture
@@ -54,14 +61,18 @@ def push_sender():
 
 
 @pytest.fixture
-async def app(settings, clock, code_senders, push_sender):
-    """The started application, on empty tables."""
-    app = create_app(settings, Adapters(code_senders, push_sender), clock)
-    async with app.router.lifespan_context(app):
-        async with app.state.context.pool.engine.begin() as connection:
-            for table in reversed(Model.metadata.sorted_tables):
-                await connection.execute(table.delete())
-        yield app
+async def app(started_app, clock, code_senders, push_sender):
+    """The application with this test's fakes, on empty tables."""
+    state = started_app.state
+    state.context = replace(
+        state.context, adapters=Adapters(code_senders, push_sender), clock=clock
+    )
+    async with state.context.pool.engine.begin() as connection:
+        # The ledger refuses DELETE.
+        await connection.execute(text("TRUNCATE ledger_entries"))
+        for table in reversed(Model.metadata.sorted_tables):
+            await connection.execute(table.delete())
+    return started_app
 
 
 @pytest.fixture
@@ -74,6 +85,14 @@ async def server_url(app):
     """The application on a real socket, since the in-process transport cannot stream."""
     async with serve_asgi_app(app) as url:
         yield url
+
+
+@pytest.fixture
+async def gateway():
+    gateway = Gateway()
+    async with serve_asgi_app(gateway) as url:
+        gateway.url = url
+        yield gateway
 
 
 @pytest.fixture
@@ -172,6 +191,38 @@ async def unrelated_parent(sign_in, school):
         parents=[build_parent(UNRELATED_PHONE)],
     )
     return await sign_in(UNRELATED_PHONE)
+
+
+@pytest.fixture
+async def pending_guardian(mother, child_id):
+    """An application that `mother` submitted."""
+    return read_json(await mother.upload_guardian(child_id))
+
+
+@pytest.fixture
+async def guardian(school, pending_guardian):
+    """An approved guardian whom `mother` submitted."""
+    return await school.decide_guardian(pending_guardian, "approved")
+
+
+@pytest.fixture
+async def pickup_card(school, child_id, guardian):
+    return await school.issue_card(
+        child_id, kind="pickup", serialNumber="74009035", guardianId=guardian["id"]
+    )
+
+
+@pytest.fixture
+async def deliver_pushes(pool, push_sender, clock, mother):
+    """Gives `mother` a push token. A call drains the outbox and returns every push so far."""
+    await mother.register_push_token("mother-token")
+
+    async def deliver_pushes():
+        while await deliver_push_batch(pool, sender=push_sender, clock=clock):
+            pass
+        return push_sender.delivered
+
+    return deliver_pushes
 
 
 @pytest.fixture

@@ -1,8 +1,10 @@
 """API clients with one method per common step. Those methods fail on an error status."""
 
+from io import BytesIO
 from uuid import uuid4
 
 import httpx
+from PIL import Image
 
 MOTHER_PHONE = "+2348035550142"
 FATHER_PHONE = "+2348055550119"
@@ -42,12 +44,38 @@ def build_student(**fields):
     }
 
 
+def build_request(**fields):
+    return {"type": "absence", "date": TOMORROW, "reason": "Clinic visit", **fields}
+
+
+def build_early_pickup(guardian, **fields):
+    return build_request(type="early_pickup", time="12:30", guardianId=guardian["id"]) | fields
+
+
+def build_purchase(amount_kobo, **fields):
+    return {
+        "externalId": str(uuid4()),
+        "cardSerialNumber": CARD_SERIAL_NUMBER,
+        "items": [{"name": "Meat pie", "qty": 1, "amountKobo": amount_kobo}],
+        **fields,
+    }
+
+
+def encode_image(image=None, image_format="JPEG", **options):
+    output = BytesIO()
+    (image or Image.new("RGB", (400, 300), "teal")).save(output, image_format, **options)
+    return output.getvalue()
+
+
 class ApiClient(httpx.AsyncClient):
     async def get_json(self, path, **params):
         return read_json(await self.get(path, params=params))
 
     async def post_json(self, path, **body):
         return read_json(await self.post(path, json=body))
+
+    async def put_json(self, path, **body):
+        return read_json(await self.put(path, json=body))
 
 
 class SchoolClient(ApiClient):
@@ -81,6 +109,26 @@ class SchoolClient(ApiClient):
         [result] = await self.post_scans([self.build_scan(**fields)])
         return result
 
+    async def post_purchase(self, amount_kobo, **fields):
+        return await self.post_json("/purchases", **build_purchase(amount_kobo, **fields))
+
+    async def post_top_up(self, child_id, amount_kobo, **fields):
+        defaults = {"externalId": str(uuid4()), "childId": child_id, "amountKobo": amount_kobo}
+        return await self.post_json("/top-ups", **defaults | fields)
+
+    async def post_announcement(self, **fields):
+        defaults = {
+            "externalId": str(uuid4()),
+            "title": "Sports day",
+            "body": "Wear house colours.",
+        }
+        return await self.post_json("/announcements", **defaults | fields)
+
+    async def decide_guardian(self, guardian, status, **fields):
+        return await self.post_json(
+            f"/guardians/{guardian['id']}/decision", status=status, **fields
+        )
+
 
 class ParentClient(ApiClient):
     def __init__(self, *, session_id, **options):
@@ -90,3 +138,24 @@ class ParentClient(ApiClient):
     async def get_only_child(self):
         [child] = await self.get_json("/children")
         return child
+
+    async def list_inbox_items(self, **params):
+        return (await self.get_json("/inbox", **params))["items"]
+
+    async def list_inbox_titles(self, **params):
+        return [item["title"] for item in await self.list_inbox_items(**params)]
+
+    async def register_push_token(self, push_token):
+        await self.put_json("/sessions/current/push-token", pushToken=push_token)
+
+    async def post_request(self, child_id, **fields):
+        return await self.post_json(f"/children/{child_id}/requests", **build_request(**fields))
+
+    async def upload_guardian(self, child_id, *, photo=None, headers=None, **fields):
+        """Return the response, whatever its status."""
+        return await self.post(
+            f"/children/{child_id}/guardians",
+            data={"fullName": "Ngozi Eze", "relation": "Aunt", "phone": "0802 555 0131"} | fields,
+            files={"photo": ("photo.jpg", photo or encode_image(), "image/jpeg")},
+            headers=headers,
+        )

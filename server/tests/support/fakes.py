@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 
 from otide.domain.notifications.senders import PushOutcome
 
+SECRET_KEY = "test-secret-key-of-32-characters"
 # Thursday, 8:00 AM in Lagos.
 START_TIME = datetime(2027, 1, 14, 7, 0, tzinfo=UTC)
 
