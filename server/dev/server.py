@@ -41,7 +41,7 @@ async def run_server(settings: Settings, *, host: str, port: int) -> None:
         worker = tasks.create_task(
             run_worker(database_url=settings.database_url, sender=adapters.push_sender, clock=clock)
         )
-        await uvicorn.Server(uvicorn.Config(app, host=host, port=port, access_log=False)).serve()
+        await uvicorn.Server(uvicorn.Config(app, host=host, port=port, log_level="warning")).serve()
         worker.cancel()
 
 

@@ -92,7 +92,9 @@ async def gateway():
     gateway = Gateway()
     async with serve_asgi_app(gateway) as url:
         gateway.url = url
+        gateway.is_answering.set()
         yield gateway
+        gateway.is_answering.set()
 
 
 @pytest.fixture

@@ -8,6 +8,15 @@ from starlette.types import Lifespan
 
 from otide.http.errors import ErrorResponse, add_error_handlers
 
+ERROR_DESCRIPTIONS = {"4XX": "The request was refused", "5XX": "The request failed"}
+ERROR_CONTENT = {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}}
+
+# For a route that does not return JSON, whose errors FastAPI would document in its media type.
+JSON_ERROR_RESPONSES: dict[int | str, dict[str, object]] = {
+    status: {"description": description, "content": ERROR_CONTENT}
+    for status, description in ERROR_DESCRIPTIONS.items()
+}
+
 
 def create_api(
     *,
@@ -26,8 +35,8 @@ def create_api(
         redoc_url=None,
         generate_unique_id_function=lambda route: route.name,
         responses={
-            "4XX": {"model": ErrorResponse, "description": "The request was refused"},
-            "5XX": {"model": ErrorResponse, "description": "The request failed"},
+            status: {"description": description, "model": ErrorResponse}
+            for status, description in ERROR_DESCRIPTIONS.items()
         },
     )
     add_error_handlers(api)

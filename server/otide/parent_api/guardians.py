@@ -6,6 +6,7 @@ from fastapi import APIRouter, File, UploadFile
 from otide.domain.guardians import service
 from otide.domain.guardians.lifecycle import NewGuardian
 from otide.domain.guardians.photos import PhotoSize
+from otide.http.api import JSON_ERROR_RESPONSES
 from otide.http.dependencies import Database, Now
 from otide.http.guardian_schemas import GuardianDetails, JpegResponse
 from otide.parent_api.dependencies import Caller, IdempotencyKey
@@ -52,7 +53,9 @@ async def post_guardian(
     return GuardianResponse.model_validate(guardian)
 
 
-@router.get("/guardians/{guardian_id}/photo", response_class=JpegResponse)
+@router.get(
+    "/guardians/{guardian_id}/photo", response_class=JpegResponse, responses=JSON_ERROR_RESPONSES
+)
 async def get_guardian_photo(
     guardian_id: UUID, caller: Caller, database: Database, size: PhotoSize = PhotoSize.FULL
 ) -> JpegResponse:

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
 from otide.domain.notifications.subscriptions import ALL_RESOURCES_CHANGED, StreamEvent
+from otide.http.api import JSON_ERROR_RESPONSES
 from otide.http.dependencies import Context
 from otide.parent_api.dependencies import Caller
 
@@ -19,7 +20,9 @@ class UpdateStreamResponse(EventSourceResponse):
 
 
 @router.get(
-    "/updates", response_class=UpdateStreamResponse, responses={200: {"model": StreamEvent}}
+    "/updates",
+    response_class=UpdateStreamResponse,
+    responses={200: {"model": StreamEvent}, **JSON_ERROR_RESPONSES},
 )
 async def get_updates(caller: Caller, context: Context) -> UpdateStreamResponse:
     """Stream `resources_changed` and `alert` events.

@@ -9,6 +9,7 @@ from otide.domain.guardians.decisions import GuardianDecision
 from otide.domain.guardians.lifecycle import NewGuardian
 from otide.domain.guardians.models import GuardianStatus
 from otide.domain.guardians.photos import PhotoSize
+from otide.http.api import JSON_ERROR_RESPONSES
 from otide.http.dependencies import Database, Now
 from otide.http.guardian_schemas import GuardianDetails, JpegResponse
 from otide.school_api.dependencies import CallingSchool
@@ -62,7 +63,9 @@ async def post_decision(
     return GuardianResponse.model_validate(guardian)
 
 
-@router.get("/guardians/{guardian_id}/photo", response_class=JpegResponse)
+@router.get(
+    "/guardians/{guardian_id}/photo", response_class=JpegResponse, responses=JSON_ERROR_RESPONSES
+)
 async def get_guardian_photo(
     guardian_id: UUID, school: CallingSchool, database: Database, size: PhotoSize = PhotoSize.FULL
 ) -> JpegResponse:

@@ -4,10 +4,10 @@ from uuid import UUID
 import pytest
 from starlette.responses import JSONResponse
 
+from dev.processes import find_free_port
 from otide.adapters.gorush import GorushPushSender, PushSettings
 from otide.domain.notifications.senders import PushMessage, PushOutcome
 from tests.support.fakes import START_TIME
-from tests.support.servers import find_free_port
 
 ALERT_ID = UUID(int=7)
 APP_DATA = {"id": str(ALERT_ID), "kind": "arrival", "deepLink": "otide://settings"}

@@ -49,6 +49,6 @@ async def test_status_decides_the_retry(sender, gateway, status, text, expected_
 
 async def test_timeout_is_retryable(sender, gateway, http_client):
     http_client.timeout = 0.05
-    gateway.delay_seconds = 1
+    gateway.is_answering.clear()
 
     assert (await capture_delivery_error(sender)).retryable is True

@@ -7,9 +7,9 @@ import pytest
 import trustme
 from aiosmtpd.controller import Controller
 
+from dev.processes import find_free_port
 from otide.adapters.smtp import SmtpCodeSender, SmtpSettings
 from tests.support.senders import capture_delivery_error
-from tests.support.servers import find_free_port
 
 RECIPIENT = "chioma@example.com"
 

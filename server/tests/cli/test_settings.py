@@ -1,7 +1,7 @@
 import pytest
 
 from dev.databases import get_database_url
-from tests.support.servers import find_free_port
+from dev.processes import find_free_port
 
 SECRET_KEY = {"OTIDE_SECRET_KEY": "s" * 32}
 

@@ -39,22 +39,10 @@ SCHOOL_CALLS = {
 
 
 @pytest.fixture
-async def send_call(school, child_id, card, mother, guardian):
-    await school.post_top_up(child_id, 100_000)
-    ids = {
-        "card_id": card["id"],
-        "child_id": child_id,
-        "event_id": (await school.post_scan())["eventId"],
-        "guardian_id": guardian["id"],
-        "item_id": (await mother.list_inbox_items())[0]["id"],
-        "purchase_id": (await school.post_purchase(100))["id"],
-        "request_id": (await mother.post_request(child_id))["id"],
-        "session_id": mother.session_id,
-    }
-
+def send_call(resource_ids):
     async def send_call(client, call, options):
         method, path = call.split()
-        return await client.request(method, path.format(**ids), **options)
+        return await client.request(method, path.format(**resource_ids), **options)
 
     return send_call
 

@@ -29,7 +29,8 @@ def answer_with_success(request):
 @dataclass
 class Gateway:
     url: str = ""
-    delay_seconds: float = 0
+    # Clearing it holds every response back.
+    is_answering: asyncio.Event = field(default_factory=asyncio.Event)
     create_response: object = answer_with_success
     requests: list = field(default_factory=list)
 
@@ -37,7 +38,7 @@ class Gateway:
         request = Request(scope, receive)
         recorded = RecordedRequest(scope["path"], request.headers, (await request.body()).decode())
         self.requests.append(recorded)
-        await asyncio.sleep(self.delay_seconds)
+        await self.is_answering.wait()
         await self.create_response(recorded)(scope, receive, send)
 
     def answer_with(self, response):

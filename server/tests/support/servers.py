@@ -1,20 +1,15 @@
 """Real HTTP servers on loopback, and readers of their event streams."""
 
 import asyncio
-import socket
 from contextlib import asynccontextmanager
 
 import httpx
 import uvicorn
 from httpx_sse import aconnect_sse
 
+from dev.processes import find_free_port
+
 TIMEOUT_SECONDS = 30
-
-
-def find_free_port():
-    with socket.socket() as listener:
-        listener.bind(("127.0.0.1", 0))
-        return listener.getsockname()[1]
 
 
 async def wait_until(get_result):
