@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from "react"
+import { isAppInForeground, subscribeToAppState } from "../services/device/appState"
+
+export function useIsForeground(): boolean {
+	return useSyncExternalStore(subscribeToAppState, isAppInForeground)
+}
