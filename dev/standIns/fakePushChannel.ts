@@ -1,0 +1,28 @@
+import { createBufferedEmitter, createEmitter } from "../../helpers/emitter"
+import type { OpenedAlert, PushChannel } from "../../services/device/pushChannel"
+import type { AlertEvent } from "../../types/api.generated"
+
+export interface FakePushChannel extends PushChannel {
+	registeredTokens: Set<string>
+	receivePush: (alert: AlertEvent) => void
+	openPush: (alert: OpenedAlert) => void
+}
+
+export function createFakePushChannel(token: string): FakePushChannel {
+	const registeredTokens = new Set<string>()
+	const receivedAlerts = createEmitter<AlertEvent>()
+	const openedAlerts = createBufferedEmitter<OpenedAlert>()
+	return {
+		registeredTokens,
+		async register() {
+			registeredTokens.add(token)
+			return token
+		},
+		onReceive: receivedAlerts.subscribe,
+		onOpen: openedAlerts.subscribe,
+		// This channel displays nothing.
+		dismissAll: async () => undefined,
+		receivePush: receivedAlerts.emit,
+		openPush: openedAlerts.emit,
+	}
+}
