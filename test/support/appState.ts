@@ -1,0 +1,24 @@
+import { act } from "@testing-library/react-native"
+import { AppState, type AppStateStatus } from "react-native"
+
+const listeners = new Set<(state: AppStateStatus) => void>()
+
+export function resetAppState() {
+	listeners.clear()
+	AppState.currentState = "active"
+	jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+		listeners.add(listener)
+		return { remove: () => listeners.delete(listener) }
+	})
+}
+
+export async function setAppState(state: AppStateStatus) {
+	AppState.currentState = state
+	await act(async () => [...listeners].forEach((listener) => listener(state)))
+}
+
+export async function backgroundFor(secondCount: number) {
+	await setAppState("background")
+	jest.setSystemTime(Date.now() + secondCount * 1000)
+	await setAppState("active")
+}
