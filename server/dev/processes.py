@@ -63,6 +63,8 @@ async def start_server(
         server = ServerProcess(process, port)
         async with httpx.AsyncClient() as client, asyncio.timeout(START_TIMEOUT_SECONDS):
             while True:
+                if process.returncode is not None:
+                    raise RuntimeError(f"{command} exited at start; see {log_path}")
                 with suppress(httpx.TransportError):
                     await client.get(f"{server.url}/health")
                     break

@@ -1,5 +1,6 @@
 """Assembles the ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -23,6 +24,7 @@ from otide.parent_api.routers import PARENT_ROUTERS
 from otide.school_api.routers import SCHOOL_ROUTERS
 
 SCHOOL_API_PATH = "/school"
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 def create_parent_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
@@ -65,4 +67,8 @@ def create_production_app() -> FastAPI:
     """The factory that each `otide serve` process calls."""
     configure_logging()
     clock = SystemClock()
-    return create_app(Settings.load_required(), load_adapters(clock), clock)
+    app = create_app(Settings.load_required(), load_adapters(clock), clock)
+    # A full collection scans every open stream and stalls delivery, so it is made rare.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app

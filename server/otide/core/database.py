@@ -5,15 +5,18 @@ from collections.abc import AsyncIterator, Iterable, Mapping, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 import asyncpg
+from pydantic_core import from_json
 from sqlalchemy import (
     JSON,
     ColumnElement,
     DateTime,
     Enum,
+    Insert,
     MetaData,
     Row,
     ScalarSelect,
@@ -37,6 +40,8 @@ from sqlalchemy.orm import DeclarativeBase, QueryableAttribute, mapped_column
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
+
+ADVISORY_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 AnyRow = Row[*tuple[Any, ...]]
@@ -88,6 +93,7 @@ async def open_pool(database_url: str) -> AsyncIterator[DatabasePool]:
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=10,
+        json_deserializer=from_json,
         # Parameters include phone numbers, which must not reach the logs through exceptions.
         hide_parameters=True,
     )
@@ -96,7 +102,9 @@ async def open_pool(database_url: str) -> AsyncIterator[DatabasePool]:
             engine=engine,
             transactional=async_sessionmaker(engine, expire_on_commit=False),
             autocommit=async_sessionmaker(
-                engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False
+                engine.execution_options(isolation_level="AUTOCOMMIT"),
+                expire_on_commit=False,
+                autoflush=False,
             ),
         )
     finally:
@@ -105,27 +113,41 @@ async def open_pool(database_url: str) -> AsyncIterator[DatabasePool]:
 
 async def acquire_advisory_lock(database: AsyncSession, *, key: str) -> None:
     """Serialise the transactions that use the same `key`, until this one ends."""
-    await database.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+    await database.execute(ADVISORY_LOCK, {"key": key})
 
 
 async def insert_rows(
     database: AsyncSession, *, model: type[Model], rows: Sequence[Mapping[str, object]]
 ) -> None:
     """Insert any number of `rows`, which share their keys, with one statement."""
-    if not rows:
-        return
-    table = Model.metadata.tables[model.__tablename__]
-    names = list(rows[0])
+    if rows:
+        arrays = {f"{name}_array": [row[name] for row in rows] for name in rows[0]}
+        await database.execute(_build_array_insert(model.__tablename__, tuple(rows[0])), arrays)
+
+
+@cache
+def _build_array_insert(table_name: str, names: tuple[str, ...]) -> Insert:
+    table = Model.metadata.tables[table_name]
     arrays = [
-        bindparam(name, [row[name] for row in rows], ARRAY(table.c[name].type, dimensions=1))
-        for name in names
+        bindparam(f"{name}_array", type_=ARRAY(table.c[name].type, dimensions=1)) for name in names
     ]
-    await database.execute(insert(table).from_select(names, select(*map(func.unnest, arrays))))
+    return insert(table).from_select(names, select(*map(func.unnest, arrays)))
+
+
+def convert_to_dicts(rows: Sequence[AnyRow]) -> list[dict[str, Any]]:
+    """Pydantic reads the keys of a dict several times faster than the attributes of a Row."""
+    names = rows[0]._fields if rows else ()
+    return [dict(zip(names, row, strict=True)) for row in rows]
 
 
 def match_any(column: QueryableAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
     """Build `column = ANY(values)`. Unlike IN, it is one prepared statement for every length."""
     return column == any_(bindparam(None, list(values), ARRAY(column.type)))
+
+
+def match_any_parameter(column: QueryableAttribute[Any], name: str) -> ColumnElement[bool]:
+    """Like match_any, for a statement that is built once and gets its list as parameter `name`."""
+    return column == any_(bindparam(name, type_=ARRAY(column.type)))
 
 
 def select_json_array(statement: AnySelect) -> ScalarSelect[Any]:

@@ -1,10 +1,9 @@
 """Keyset pagination for lists that grow."""
 
-from collections.abc import Sequence
 from copy import copy
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from typing import Annotated, Self
+from typing import Annotated, Any, Self
 from uuid import UUID
 
 from pydantic import StringConstraints
@@ -12,7 +11,7 @@ from sqlalchemy import ColumnElement, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
-from otide.core.database import AnyRow, AnySelect
+from otide.core.database import AnyRow, AnySelect, convert_to_dicts
 
 PARENT_PAGE_SIZE = 20
 SCHOOL_PAGE_SIZE = 500
@@ -26,7 +25,7 @@ FIRST_PAGE_CURSOR = f"{'9' * 16}-{'f' * 32}"
 
 @dataclass(frozen=True)
 class Page:
-    items: Sequence[AnyRow]
+    items: list[dict[str, Any]]
     next_cursor: str | None
 
 
@@ -68,7 +67,8 @@ class PagedQuery:
         rows = (await database.execute(self._statement, parameters)).all()
         items = rows[: self._page_size]
         has_next_page = len(rows) > len(items)
-        return Page(items, next_cursor=self._encode_cursor(items[-1]) if has_next_page else None)
+        next_cursor = self._encode_cursor(items[-1]) if has_next_page else None
+        return Page(convert_to_dicts(items), next_cursor)
 
     def _encode_cursor(self, row: AnyRow) -> str:
         return f"{(getattr(row, self._instant_name) - EPOCH) // MICROSECOND}-{row.id.hex}"

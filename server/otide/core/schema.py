@@ -1,8 +1,9 @@
 """The base model and field types shared by the APIs and the roster import."""
 
 import re
+from collections.abc import Sequence
 from datetime import date, time
-from typing import Annotated
+from typing import Annotated, Self
 
 from pydantic import (
     AfterValidator,
@@ -15,6 +16,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+from otide.core.database import AnyRow, convert_to_dicts
 from otide.core.phone import normalize_phone
 
 TIME_OF_DAY_PATTERN = r"^([01][0-9]|2[0-3]):[0-5][0-9](:00)?$"
@@ -24,6 +26,15 @@ class Schema(BaseModel):
     """snake_case in Python, camelCase in JSON."""
 
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+
+    @classmethod
+    def from_row(cls, row: object) -> Self:
+        """Read snake_case attributes only. Trying each camelCase alias first is far slower."""
+        return cls.model_validate(row, by_alias=False, by_name=True)
+
+    @classmethod
+    def from_rows(cls, rows: Sequence[AnyRow]) -> list[Self]:
+        return [cls.from_row(values) for values in convert_to_dicts(rows)]
 
 
 def constrain_text(*, max_length: int, min_length: int = 1) -> StringConstraints:

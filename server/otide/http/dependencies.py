@@ -6,7 +6,9 @@ from datetime import datetime
 from typing import Annotated
 
 from fastapi import Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.openapi.models import HTTPBearer
+from fastapi.security.base import SecurityBase
+from fastapi.security.utils import get_authorization_scheme_param
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from otide.adapters.registry import Adapters
@@ -27,6 +29,19 @@ class ServerContext:
     subscriptions: SubscriptionRegistry
 
 
+class BearerAuthentication(SecurityBase):
+    """The base of a dependency that authenticates a bearer token and declares it in OpenAPI."""
+
+    def __init__(self, scheme_name: str) -> None:
+        self.model = HTTPBearer()
+        self.scheme_name = scheme_name
+
+    def read_token(self, request: Request) -> str:
+        """Return an empty token, which no caller has, when the header is missing."""
+        scheme, token = get_authorization_scheme_param(request.headers.get("Authorization"))
+        return token if scheme.lower() == "bearer" else ""
+
+
 # The dependencies are async because FastAPI runs a sync one in a thread.
 async def get_context(request: Request) -> ServerContext:
     context: ServerContext = request.app.state.context
@@ -40,16 +55,16 @@ async def get_current_time(request: Request) -> datetime:
 async def open_database(request: Request) -> AsyncIterator[AsyncSession]:
     """Give a GET an autocommit session, and any other request one transaction."""
     pool = (await get_context(request)).pool
-    create_session = pool.autocommit if request.method == "GET" else pool.transactional
-    async with create_session() as database:
-        yield database
-        await database.commit()
+    if request.method == "GET":
+        async with pool.autocommit() as database:
+            yield database
+    else:
+        async with pool.transactional() as database:
+            yield database
+            await database.commit()
 
 
 Context = Annotated[ServerContext, Depends(get_context)]
 Now = Annotated[datetime, Depends(get_current_time)]
 # The function scope commits before the response is sent, and before a stream starts.
 Database = Annotated[AsyncSession, Depends(open_database, scope="function")]
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]

@@ -25,7 +25,7 @@ class SessionResponse(Schema):
 async def get_sessions(caller: Caller, database: Database, now: Now) -> list[SessionResponse]:
     """List the signed-in phones, most recently active first."""
     rows = await list_sessions(database, caller=caller, now=now)
-    return [SessionResponse.model_validate(row) for row in rows]
+    return SessionResponse.from_rows(rows)
 
 
 @router.delete("/sessions/{session_id}", status_code=204)

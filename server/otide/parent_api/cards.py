@@ -34,4 +34,4 @@ async def post_card_block(
 ) -> CardResponse:
     """Block a card at the gate and the store. Repeating it changes nothing."""
     card = await block_card(database, caller=caller, card_id=card_id, reason=body.reason, now=now)
-    return CardResponse.model_validate(card)
+    return CardResponse.from_row(card)

@@ -53,4 +53,4 @@ class ChildResponse(Schema):
 async def get_children(caller: Caller, database: Database, now: Now) -> list[ChildResponse]:
     """List the parent's children in every school, oldest first."""
     rows = await list_child_overviews(database, caller=caller, now=now)
-    return [ChildResponse.model_validate(row) for row in rows]
+    return ChildResponse.from_rows(rows)

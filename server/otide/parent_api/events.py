@@ -36,4 +36,4 @@ async def get_events(
     rows = await list_events(
         database, caller=caller, child_id=child_id, first_day=first_day, last_day=last_day, now=now
     )
-    return [EventResponse.model_validate(row) for row in rows]
+    return EventResponse.from_rows(rows)

@@ -28,7 +28,7 @@ async def get_guardians(
 ) -> list[GuardianResponse]:
     """List the approved guardians, then the pending and the rejected applications."""
     rows = await service.list_child_guardians(database, caller=caller, child_id=child_id)
-    return [GuardianResponse.model_validate(row) for row in rows]
+    return GuardianResponse.from_rows(rows)
 
 
 @router.post("/children/{child_id}/guardians", status_code=201)
@@ -50,7 +50,7 @@ async def post_guardian(
         idempotency_key=idempotency_key,
         now=now,
     )
-    return GuardianResponse.model_validate(guardian)
+    return GuardianResponse.from_row(guardian)
 
 
 @router.get(

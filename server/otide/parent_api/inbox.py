@@ -42,7 +42,7 @@ async def get_inbox(
 ) -> InboxPageResponse:
     """List the inbox, newest first."""
     page = await inbox.list_inbox_items(database, caller=caller, category=category, cursor=cursor)
-    return InboxPageResponse.model_validate(page)
+    return InboxPageResponse.from_row(page)
 
 
 @router.post("/inbox/read-all", status_code=204)
@@ -53,7 +53,7 @@ async def post_all_read(caller: Caller, database: Database) -> None:
 @router.get("/inbox/{item_id}")
 async def get_inbox_item(item_id: UUID, caller: Caller, database: Database) -> InboxItemResponse:
     item = await inbox.get_inbox_item(database, caller=caller, item_id=item_id)
-    return InboxItemResponse.model_validate(item)
+    return InboxItemResponse.from_row(item)
 
 
 @router.post("/inbox/{item_id}/read", status_code=204)

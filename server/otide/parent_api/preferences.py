@@ -32,7 +32,7 @@ class AlertPrefsBody(Schema):
 
 @router.get("/prefs")
 async def get_prefs(caller: Caller, database: Database) -> AlertPrefsResponse:
-    return AlertPrefsResponse.model_validate(await get_alert_prefs(database, caller=caller))
+    return AlertPrefsResponse.from_row(await get_alert_prefs(database, caller=caller))
 
 
 @router.put("/prefs")
@@ -40,4 +40,4 @@ async def put_prefs(body: AlertPrefsBody, caller: Caller, database: Database) ->
     """Set alert preferences. An omitted one is left unchanged."""
     changes = body.model_dump(exclude_none=True)
     prefs = await update_alert_prefs(database, caller=caller, changes=changes)
-    return AlertPrefsResponse.model_validate(prefs)
+    return AlertPrefsResponse.from_row(prefs)

@@ -30,7 +30,7 @@ async def get_requests(
     page = await service.list_child_requests(
         database, caller=caller, child_id=child_id, cursor=cursor
     )
-    return RequestPageResponse.model_validate(page)
+    return RequestPageResponse.from_row(page)
 
 
 @router.post("/children/{child_id}/requests", status_code=201)
@@ -50,13 +50,13 @@ async def post_request(
         idempotency_key=idempotency_key,
         now=now,
     )
-    return RequestResponse.model_validate(request)
+    return RequestResponse.from_row(request)
 
 
 @router.get("/requests/{request_id}")
 async def get_request(request_id: UUID, caller: Caller, database: Database) -> RequestResponse:
     request = await service.get_request_for_parent(database, caller=caller, request_id=request_id)
-    return RequestResponse.model_validate(request)
+    return RequestResponse.from_row(request)
 
 
 @router.post("/requests/{request_id}/cancel")
@@ -65,4 +65,4 @@ async def post_cancellation(
 ) -> RequestResponse:
     """Cancel a pending request. Only its author can."""
     request = await service.cancel_request(database, caller=caller, request_id=request_id, now=now)
-    return RequestResponse.model_validate(request)
+    return RequestResponse.from_row(request)

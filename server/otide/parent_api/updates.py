@@ -3,7 +3,8 @@ from collections.abc import AsyncIterator
 from fastapi import APIRouter
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
-from otide.domain.notifications.subscriptions import ALL_RESOURCES_CHANGED, StreamEvent
+from otide.domain.notifications.subscriptions import ALL_RESOURCES_CHANGED
+from otide.domain.notifications.updates import StreamEvent
 from otide.http.api import JSON_ERROR_RESPONSES
 from otide.http.dependencies import Context
 from otide.parent_api.dependencies import Caller
@@ -30,10 +31,12 @@ async def get_updates(caller: Caller, context: Context) -> UpdateStreamResponse:
     The path `*` stands for every resource. It opens each stream, because events are not replayed.
     """
 
-    async def generate_events() -> AsyncIterator[ServerSentEvent]:
+    async def generate_events() -> AsyncIterator[bytes]:
         with context.subscriptions.open_subscription(caller) as subscription:
             subscription.put_event(ALL_RESOURCES_CHANGED)
-            while event := await subscription.get_event():
-                yield ServerSentEvent(event.model_dump_json(by_alias=True), event=event.type)
+            while events := await subscription.take_events():
+                yield b"".join(
+                    ServerSentEvent(event.json, event=event.type).encode() for event in events
+                )
 
     return UpdateStreamResponse(generate_events(), ping=PING_INTERVAL_SECONDS)

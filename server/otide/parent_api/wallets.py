@@ -56,7 +56,7 @@ async def get_wallet(
     wallet = await service.get_wallet_for_parent(
         database, caller=caller, child_id=child_id, now=now
     )
-    return WalletResponse.model_validate(wallet)
+    return WalletResponse.from_row(wallet)
 
 
 @router.put("/children/{child_id}/wallet")
@@ -66,7 +66,7 @@ async def put_wallet(
     wallet = await service.update_wallet_limits(
         database, caller=caller, child_id=child_id, limits=body, now=now
     )
-    return WalletResponse.model_validate(wallet)
+    return WalletResponse.from_row(wallet)
 
 
 @router.get("/children/{child_id}/purchases")
@@ -77,4 +77,4 @@ async def get_purchases(
     wallet_day = await service.get_wallet_day(
         database, caller=caller, child_id=child_id, day=day or get_lagos_date(now)
     )
-    return WalletDayResponse.model_validate(wallet_day)
+    return WalletDayResponse.from_row(wallet_day)

@@ -23,4 +23,4 @@ async def post_announcement(
     announcement = await publish_announcement(
         database, school=school, new_announcement=body, now=now
     )
-    return AnnouncementResponse.model_validate(announcement)
+    return AnnouncementResponse.from_row(announcement)

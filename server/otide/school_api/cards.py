@@ -41,7 +41,7 @@ async def get_cards(
 ) -> CardPageResponse:
     """List the cards, newest first. `status=blocked` gives those that await a replacement."""
     page = await list_school_cards(database, school=school, status=status, cursor=cursor)
-    return CardPageResponse.model_validate(page)
+    return CardPageResponse.from_row(page)
 
 
 @router.post("/cards", status_code=201)
@@ -50,7 +50,7 @@ async def post_card(
 ) -> CardResponse:
     """Issue a card. With `replacesCardId`, the old card stops and the parents are told."""
     card = await issue_card(database, school=school, new_card=body, now=now)
-    return CardResponse.model_validate(card)
+    return CardResponse.from_row(card)
 
 
 @router.get("/card-denylist")

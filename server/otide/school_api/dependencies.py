@@ -1,15 +1,15 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 
 from otide.domain.schools.models import School
 from otide.domain.schools.service import authenticate_school
-from otide.http.dependencies import BearerCredentials, Database
+from otide.http.dependencies import BearerAuthentication, Database
 
 
-async def get_calling_school(credentials: BearerCredentials, database: Database) -> School:
-    api_key = credentials.credentials if credentials else ""
-    return await authenticate_school(database, api_key=api_key)
+class SchoolAuthentication(BearerAuthentication):
+    async def __call__(self, request: Request, database: Database) -> School:
+        return await authenticate_school(database, api_key=self.read_token(request))
 
 
-CallingSchool = Annotated[School, Depends(get_calling_school)]
+CallingSchool = Annotated[School, Depends(SchoolAuthentication("ApiKey"))]

@@ -38,7 +38,7 @@ async def get_guardians(
     page = await decisions.list_school_guardians(
         database, school=school, status=status, cursor=cursor
     )
-    return GuardianPageResponse.model_validate(page)
+    return GuardianPageResponse.from_row(page)
 
 
 @router.post("/students/{child_id}/guardians", status_code=201)
@@ -49,7 +49,7 @@ async def post_guardian(
     guardian = await decisions.add_approved_guardian(
         database, school=school, child_id=child_id, new_guardian=body, now=now
     )
-    return GuardianResponse.model_validate(guardian)
+    return GuardianResponse.from_row(guardian)
 
 
 @router.post("/guardians/{guardian_id}/decision")
@@ -60,7 +60,7 @@ async def post_decision(
     guardian = await decisions.decide_guardian(
         database, school=school, guardian_id=guardian_id, decision=body, now=now
     )
-    return GuardianResponse.model_validate(guardian)
+    return GuardianResponse.from_row(guardian)
 
 
 @router.get(

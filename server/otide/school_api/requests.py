@@ -32,7 +32,7 @@ async def get_requests(
 ) -> RequestPageResponse:
     """List the parents' requests, most recently sent first."""
     page = await list_school_requests(database, school=school, status=status, cursor=cursor)
-    return RequestPageResponse.model_validate(page)
+    return RequestPageResponse.from_row(page)
 
 
 @router.post("/requests/{request_id}/reply")
@@ -43,4 +43,4 @@ async def post_reply(
     request = await reply_to_request(
         database, school=school, request_id=request_id, reply=body, now=now
     )
-    return RequestResponse.model_validate(request)
+    return RequestResponse.from_row(request)

@@ -66,7 +66,7 @@ async def put_students(
 ) -> StudentIdsResponse:
     """Create or update the listed students. An omitted optional field is left unchanged."""
     result = await upsert_students(database, school=school, records=body.students, now=now)
-    return StudentIdsResponse.model_validate({"students": result.children})
+    return StudentIdsResponse(students=[StudentIdResponse.from_row(row) for row in result.children])
 
 
 @router.get("/students")
@@ -75,7 +75,7 @@ async def get_students(
 ) -> StudentPageResponse:
     """List the enrolled students."""
     page = await list_students(database, school=school, cursor=cursor)
-    return StudentPageResponse.model_validate(page)
+    return StudentPageResponse.from_row(page)
 
 
 @router.delete("/students/{child_id}", status_code=204)

@@ -6,10 +6,10 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from otide.core.database import match_any
+from otide.core.database import match_any, match_any_parameter
 from otide.domain.attendance.models import AttendanceEvent, EventType
 from otide.domain.attendance.scans import Scan
 from otide.domain.cards.usability import PresentedCard, find_presented_cards
@@ -18,6 +18,18 @@ from otide.domain.schools.models import Child, School
 
 # Two scans of one child and type within this interval are one event.
 DUPLICATE_WINDOW = timedelta(seconds=60)
+
+KNOWN_EVENTS = select(AttendanceEvent.external_id, AttendanceEvent.id).where(
+    AttendanceEvent.school_id == bindparam("school_id"),
+    match_any_parameter(AttendanceEvent.external_id, "external_ids"),
+)
+NEARBY_EVENTS = select(
+    AttendanceEvent.child_id, AttendanceEvent.type, AttendanceEvent.id, AttendanceEvent.at
+).where(
+    match_any_parameter(AttendanceEvent.child_id, "child_ids"),
+    AttendanceEvent.at.between(bindparam("earliest"), bindparam("latest")),
+    AttendanceEvent.deleted_at.is_(None),
+)
 
 EventTimes = defaultdict[tuple[UUID, EventType], dict[UUID, datetime]]
 
@@ -51,10 +63,7 @@ async def load_scan_references(
     child_ids = {child.id for child in children.values()}
     child_ids |= {card.child_id for card in cards.values()}
     known_events = await database.execute(
-        select(AttendanceEvent.external_id, AttendanceEvent.id).where(
-            AttendanceEvent.school_id == school.id,
-            match_any(AttendanceEvent.external_id, (scan.external_id for scan in scans)),
-        )
+        KNOWN_EVENTS, {"school_id": school.id, "external_ids": [scan.external_id for scan in scans]}
     )
     return ScanReferences(
         cards_by_serial_number=cards,
@@ -95,16 +104,12 @@ async def _find_event_times(
     event_times: EventTimes = defaultdict(dict)
     if not child_ids:
         return event_times
-    rows = await database.execute(
-        select(
-            AttendanceEvent.child_id, AttendanceEvent.type, AttendanceEvent.id, AttendanceEvent.at
-        ).where(
-            match_any(AttendanceEvent.child_id, child_ids),
-            AttendanceEvent.at >= min(scan.at for scan in scans) - DUPLICATE_WINDOW,
-            AttendanceEvent.at <= max(scan.at for scan in scans) + DUPLICATE_WINDOW,
-            AttendanceEvent.deleted_at.is_(None),
-        )
-    )
+    parameters = {
+        "child_ids": list(child_ids),
+        "earliest": min(scan.at for scan in scans) - DUPLICATE_WINDOW,
+        "latest": max(scan.at for scan in scans) + DUPLICATE_WINDOW,
+    }
+    rows = await database.execute(NEARBY_EVENTS, parameters)
     for child_id, event_type, event_id, at in rows:
         event_times[child_id, event_type][event_id] = at
     return event_times

@@ -3,6 +3,7 @@
 import asyncio
 import hmac
 import secrets
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -31,6 +32,7 @@ async def verify_code_hash(*, code: str, code_hash: str, secret_key: SecretStr) 
     return await asyncio.to_thread(pbkdf2_sha256.verify, _sign_code(code, secret_key), code_hash)
 
 
+@cache
 def _load_token_key(secret_key: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 

@@ -6,11 +6,11 @@ from datetime import datetime, timedelta
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import func, or_, select, update
+from sqlalchemy import bindparam, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from otide.core.clock import format_day, format_lagos_time, get_lagos_date
-from otide.core.database import match_any
+from otide.core.database import match_any, match_any_parameter
 from otide.domain.cards.models import Card, CardKind
 from otide.domain.cards.queries import SERIAL_SUFFIX_LENGTH
 from otide.domain.guardians.models import Guardian, GuardianStatus
@@ -38,6 +38,10 @@ PRESENTED_CARD_ROWS = (
     )
     .join_from(Card, Child)
     .outerjoin(Guardian, Guardian.id == Card.guardian_id)
+)
+CARDS_BY_SERIAL_NUMBER = PRESENTED_CARD_ROWS.where(
+    Card.school_id == bindparam("school_id"),
+    match_any_parameter(Card.serial_number, "serial_numbers"),
 )
 
 
@@ -71,9 +75,7 @@ async def find_presented_cards(
     if not serial_numbers:
         return {}
     rows = await database.execute(
-        PRESENTED_CARD_ROWS.where(
-            Card.school_id == school.id, match_any(Card.serial_number, serial_numbers)
-        )
+        CARDS_BY_SERIAL_NUMBER, {"school_id": school.id, "serial_numbers": list(serial_numbers)}
     )
     return {row.serial_number: PresentedCard(*row) for row in rows}
 

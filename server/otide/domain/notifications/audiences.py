@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, null, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from otide.core.database import AnyRow, match_any
+from otide.core.database import AnyRow, match_any_parameter
 from otide.domain.accounts.models import DeviceSession, Parent
 from otide.domain.accounts.validity import SESSION_IS_ACTIVE
 from otide.domain.notifications.models import AlertPrefs, InboxItem, PushDelivery
@@ -49,7 +49,10 @@ ACTIVE_SESSION_IDS = (
     .where(DeviceSession.parent_id == Parent.id, SESSION_IS_ACTIVE)
     .correlate(Parent)
 )
-PUSH_SESSION_IDS = ACTIVE_SESSION_IDS.where(DeviceSession.push_token.is_not(None))
+# FOR KEY SHARE keeps a concurrent sign-out from deleting a session before its outbox row exists.
+PUSH_SESSION_IDS = ACTIVE_SESSION_IDS.where(DeviceSession.push_token.is_not(None)).with_for_update(
+    read=True, key_share=True
+)
 RECIPIENT_ROWS = select(
     *AlertPrefs.__table__.columns,
     func.array(ACTIVE_SESSION_IDS.scalar_subquery()).label("session_ids"),
@@ -59,6 +62,9 @@ LINKED_RECIPIENT_ROWS = (
     RECIPIENT_ROWS.add_columns(Child.school_id, ParentChildLink.child_id)
     .join(ParentChildLink, ParentChildLink.phone == Parent.phone)
     .join(Child)
+)
+CHILD_RECIPIENT_ROWS = LINKED_RECIPIENT_ROWS.where(
+    match_any_parameter(ParentChildLink.child_id, "child_ids")
 )
 
 
@@ -101,7 +107,7 @@ async def find_recipients(
         for row in await database.execute(statement, {"now": now}):
             recipients[audience][row.parent_id] = row
     if child_ids:
-        statement = LINKED_RECIPIENT_ROWS.where(match_any(ParentChildLink.child_id, child_ids))
-        for row in await database.execute(statement, {"now": now}):
+        rows = await database.execute(CHILD_RECIPIENT_ROWS, {"child_ids": child_ids, "now": now})
+        for row in rows:
             recipients[ChildAudience(row.child_id)][row.parent_id] = row
     return recipients

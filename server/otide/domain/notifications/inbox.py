@@ -1,6 +1,5 @@
 """A parent's inbox."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -9,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from otide.core.database import AnyRow
 from otide.core.errors import NotFoundError
-from otide.core.pagination import PagedQuery
+from otide.core.pagination import Page, PagedQuery
 from otide.domain.accounts.caller import ParentCaller
 from otide.domain.notifications.models import InboxCategory, InboxItem
 from otide.domain.notifications.updates import publish_parent_changes
@@ -36,9 +35,7 @@ UNREAD_COUNT = select(func.count()).where(
 
 
 @dataclass(frozen=True)
-class InboxPage:
-    items: Sequence[AnyRow]
-    next_cursor: str | None
+class InboxPage(Page):
     unread_count: int
 
 

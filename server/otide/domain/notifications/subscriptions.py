@@ -4,64 +4,64 @@ import asyncio
 from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import contextmanager
-from uuid import UUID
 
 from otide.domain.accounts.caller import ParentCaller
 from otide.domain.notifications.updates import (
-    AlertEvent,
+    ALL_SESSIONS,
+    EncodedEvent,
     ResourcesChangedEvent,
-    SessionEndedEvent,
-    Update,
+    decode_payload,
+    encode_event,
 )
 
 MAX_QUEUED_EVENTS = 200
-ALL_RESOURCES_CHANGED = ResourcesChangedEvent(paths=["*"])
-
-StreamEvent = ResourcesChangedEvent | AlertEvent
+ALL_RESOURCES_CHANGED = encode_event(ResourcesChangedEvent(paths=["*"]))
 
 
 class Subscription:
-    def __init__(self, session_id: UUID) -> None:
+    def __init__(self, session_id: str) -> None:
         self.session_id = session_id
-        self._queue: asyncio.Queue[StreamEvent | None] = asyncio.Queue()
+        self._events: list[EncodedEvent] = []
+        self._is_readable = asyncio.Event()
         self._is_closed = False
 
-    def put_event(self, event: StreamEvent | SessionEndedEvent) -> None:
-        if self._is_closed:
-            return
+    def put_event(self, event: EncodedEvent) -> None:
         # A stalled client is disconnected; it reloads everything when it reconnects.
-        if isinstance(event, SessionEndedEvent) or self._queue.qsize() >= MAX_QUEUED_EVENTS:
+        if event.type == "session_ended" or len(self._events) >= MAX_QUEUED_EVENTS:
             self._is_closed = True
-            self._queue.put_nowait(None)
         else:
-            self._queue.put_nowait(event)
+            self._events.append(event)
+        self._is_readable.set()
 
-    async def get_event(self) -> StreamEvent | None:
-        """Wait for the next event. None ends the stream."""
-        return await self._queue.get()
+    async def take_events(self) -> list[EncodedEvent]:
+        """Wait for events, and return all that are queued. An empty list ends the stream."""
+        await self._is_readable.wait()
+        self._is_readable.clear()
+        events, self._events = self._events, []
+        return [] if self._is_closed else events
 
 
 class SubscriptionRegistry:
     def __init__(self) -> None:
-        self._subscriptions: defaultdict[UUID, set[Subscription]] = defaultdict(set)
+        self._subscriptions: defaultdict[str, set[Subscription]] = defaultdict(set)
 
     @contextmanager
     def open_subscription(self, caller: ParentCaller) -> Iterator[Subscription]:
-        subscription = Subscription(caller.session_id)
-        parent_subscriptions = self._subscriptions[caller.parent_id]
-        parent_subscriptions.add(subscription)
+        parent_id = str(caller.parent_id)
+        subscription = Subscription(str(caller.session_id))
+        self._subscriptions[parent_id].add(subscription)
         try:
             yield subscription
         finally:
-            parent_subscriptions.remove(subscription)
-            if not parent_subscriptions:
-                del self._subscriptions[caller.parent_id]
+            self._subscriptions[parent_id].remove(subscription)
+            if not self._subscriptions[parent_id]:
+                del self._subscriptions[parent_id]
 
     def dispatch_payload(self, payload: str) -> None:
-        update = Update.model_validate_json(payload)
-        for subscription in self._subscriptions.get(update.parent_id, ()):
-            if update.session_id in (None, subscription.session_id):
-                subscription.put_event(update.event)
+        parent_id, session_id, event = decode_payload(payload)
+        for subscription in self._subscriptions.get(parent_id, ()):
+            if session_id in (ALL_SESSIONS, subscription.session_id):
+                subscription.put_event(event)
 
     def request_revalidation(self) -> None:
         """Tell every stream to reload, after an interval in which updates may have been lost."""

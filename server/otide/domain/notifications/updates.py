@@ -1,23 +1,29 @@
 """Publishes live updates to open apps. PostgreSQL delivers them when the transaction commits."""
 
 from collections.abc import Collection, Sequence
-from typing import Literal
+from typing import Literal, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from otide.core.database import match_any
+from otide.core.database import match_any_parameter
 from otide.core.schema import Schema
 from otide.domain.accounts.models import Parent
 from otide.domain.notifications.models import AlertKind
 from otide.domain.schools.models import ParentChildLink
 
 UPDATES_CHANNEL = "parent_updates"
+ALL_SESSIONS = "*"
 
 ChildSubresource = Literal["events", "guardians", "purchases", "requests", "wallet"]
 
+LINKED_PARENT_IDS = (
+    select(Parent.id, ParentChildLink.child_id)
+    .join(ParentChildLink, ParentChildLink.phone == Parent.phone)
+    .where(match_any_parameter(ParentChildLink.child_id, "child_ids"))
+)
 NOTIFY_UPDATES = select(
     func.pg_notify(UPDATES_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
 )
@@ -45,18 +51,43 @@ class SessionEndedEvent(Schema):
     type: Literal["session_ended"] = "session_ended"
 
 
-class Update(Schema):
-    """An event and its recipient. PostgreSQL limits its JSON to 8,000 bytes."""
+StreamEvent = ResourcesChangedEvent | AlertEvent
 
+
+class Update(NamedTuple):
     parent_id: UUID
+    event: StreamEvent | SessionEndedEvent
     # None addresses every session of the parent.
     session_id: UUID | None = None
-    event: ResourcesChangedEvent | AlertEvent | SessionEndedEvent
+
+
+class EncodedEvent(NamedTuple):
+    type: str
+    json: str
+
+
+def encode_event(event: StreamEvent | SessionEndedEvent) -> EncodedEvent:
+    return EncodedEvent(event.type, event.model_dump_json(by_alias=True))
+
+
+def encode_payload(update: Update) -> str:
+    """Put the recipient before the JSON, since every process receives every payload.
+
+    PostgreSQL limits a payload to 8,000 bytes.
+    """
+    event = encode_event(update.event)
+    return f"{update.parent_id} {update.session_id or ALL_SESSIONS} {event.type} {event.json}"
+
+
+def decode_payload(payload: str) -> tuple[str, str, EncodedEvent]:
+    """Return the parent id, the session id or ALL_SESSIONS, and the event."""
+    parent_id, session_id, event_type, event_json = payload.split(" ", maxsplit=3)
+    return parent_id, session_id, EncodedEvent(event_type, event_json)
 
 
 async def publish_updates(database: AsyncSession, *, updates: Sequence[Update]) -> None:
     if updates:
-        payloads = [update.model_dump_json() for update in updates]
+        payloads = [encode_payload(update) for update in updates]
         await database.execute(NOTIFY_UPDATES, {"payloads": payloads})
 
 
@@ -79,11 +110,7 @@ async def publish_child_changes(
     """Tell the children's parents to reload /children, its `subresources` and `extra_paths`."""
     if not child_ids:
         return
-    links = await database.execute(
-        select(Parent.id, ParentChildLink.child_id)
-        .join(ParentChildLink, ParentChildLink.phone == Parent.phone)
-        .where(match_any(ParentChildLink.child_id, child_ids))
-    )
+    links = await database.execute(LINKED_PARENT_IDS, {"child_ids": list(child_ids)})
     updates = []
     for parent_id, child_id in links:
         child_paths = [f"/children/{child_id}/{subresource}" for subresource in subresources]
