@@ -41,14 +41,14 @@ export async function typeText(label: string, text: string) {
 	await advanceTime()
 }
 
-/** toBeChecked does not recognise Android's native switch, whose value is the `on` prop. */
+/** Testing Library does not recognise Android's native switch, whose value is the `on` prop. */
 export function isToggleOn(name: string) {
-	const { props } = screen.getByRole("switch", { name })
+	const { props } = screen.getByLabelText(name)
 	return props.on ?? props.value
 }
 
 export async function setToggle(name: string, value: boolean) {
-	fireEvent(screen.getByRole("switch", { name }), "valueChange", value)
+	fireEvent(screen.getByLabelText(name), "valueChange", value)
 	await advanceTime()
 }
 
