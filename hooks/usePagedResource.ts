@@ -9,10 +9,11 @@ export function usePagedResource<Page>(
 	firstPath: string,
 	getNextPath: (lastPage: Page) => string | null,
 ): PagedResource<Page> {
-	const { cache, changedPaths } = useRuntime()
+	const { cache, changedPaths, connectivity } = useRuntime()
 	const { data, error, mutate, size, setSize } = useSWRInfinite<Snapshot<Page>>(
 		(_index, previous: Snapshot<Page> | null) =>
 			previous ? getNextPath(previous.body) : firstPath,
+		{ revalidateOnMount: true },
 	)
 
 	// SWR's key filters skip paged resources, so each one watches the changes itself.
@@ -29,15 +30,18 @@ export function usePagedResource<Page>(
 	const snapshots = data ?? (cachedFirstPage && [cachedFirstPage])
 	const pages = snapshots?.map((snapshot) => snapshot.body)
 	const lastPage = pages?.at(-1)
-	const hasNextPage = lastPage !== undefined && getNextPath(lastPage) !== null
+	const nextPath = lastPage === undefined ? null : getNextPath(lastPage)
 	return {
 		data: pages,
 		fetchedAt: snapshots?.[0]?.fetchedAt,
 		error,
 		refresh: () => mutate(),
-		hasNextPage,
+		hasNextPage: nextPath !== null,
 		loadNextPage() {
-			if (hasNextPage && pages && size <= pages.length) void setSize(pages.length + 1)
+			if (nextPath === null || !pages || size > pages.length) return
+			// SWR would append a cached page without checking it, however old it is.
+			if (connectivity.isOnline() && !error) cache.delete(nextPath)
+			void setSize(pages.length + 1)
 		},
 	}
 }

@@ -1,10 +1,13 @@
+import { nanoid } from "@reduxjs/toolkit"
 import { createBufferedEmitter, createEmitter } from "../../helpers/emitter"
 import type { OpenedAlert, PushChannel } from "../../services/device/pushChannel"
 import type { AlertEvent } from "../../types/api.generated"
 
 export interface FakePushChannel extends PushChannel {
 	registeredTokens: Set<string>
-	receivePush: (alert: AlertEvent) => void
+	receivePush: (
+		payload: Pick<AlertEvent, "title" | "body" | "deepLink"> & Partial<AlertEvent>,
+	) => void
 	openPush: (alert: OpenedAlert) => void
 }
 
@@ -22,7 +25,8 @@ export function createFakePushChannel(token: string): FakePushChannel {
 		onOpen: openedAlerts.subscribe,
 		// This channel displays nothing.
 		dismissAll: async () => undefined,
-		receivePush: receivedAlerts.emit,
+		receivePush: (payload) =>
+			receivedAlerts.emit({ id: nanoid(), kind: "announcement", ...payload }),
 		openPush: openedAlerts.emit,
 	}
 }

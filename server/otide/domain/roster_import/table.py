@@ -19,7 +19,7 @@ from otide.domain.roster_import.files import MAX_TITLE_ROWS, read_rows
 
 MAX_ROW_COUNT = 50_000
 
-INVISIBLE_MARK_PATTERN = re.compile(r"[\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
+INVISIBLE_MARK_PATTERN = re.compile(r"[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
 # The two ways to make a spreadsheet keep a leading zero: ="0803" and '0803.
 TEXT_GUARD_PATTERN = re.compile(r"^=\"(.*)\"$|^'([+0-9].*)$")
 
