@@ -3,7 +3,7 @@ import { dayjs } from "../lib/dayjs"
 
 // A "day" is a Lagos date as YYYY-MM-DD, and a "time of day" is a Lagos time as HH:mm.
 
-export type Instant = string | number | Date
+type Instant = string | number | Date
 
 export const LAGOS_TIME_ZONE = "Africa/Lagos"
 // Lagos has no daylight saving time.

@@ -7,7 +7,7 @@ export interface Credentials extends SignInResponse {
 	phone: string
 }
 
-export interface SessionState {
+interface SessionState {
 	credentials: Credentials | null
 	/** Set from the sending of a code until its verification. */
 	pendingSignIn: PendingSignIn | null

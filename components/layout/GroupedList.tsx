@@ -9,7 +9,7 @@ import type { PagedResource } from "../../types/resources"
 import { SectionTitle } from "../ui/SectionTitle"
 import { PullToRefresh } from "./PullToRefresh"
 
-export interface ListSection<Item> {
+interface ListSection<Item> {
 	title: string
 	detail?: string
 	items: Item[]

@@ -14,7 +14,7 @@ div:has(> [role="switch"]) { width: 50px !important; height: 30px !important }
 div:has(> [role="switch"]) > :first-child { height: 100%; border-radius: 15px !important }
 div:has(+ [role="switch"]) {
 	width: 24px !important; height: 24px !important; margin-left: 3px !important;
-	background-color: #FFFFFF !important;
+	top: 3px; background-color: #FFFFFF !important; box-shadow: none !important;
 }
 div:has(+ [role="switch"]:checked) { margin-left: -27px !important }
 `

@@ -3,7 +3,7 @@ import { createBufferedEmitter, createEmitter } from "../../helpers/emitter"
 import type { OpenedAlert, PushChannel } from "../../services/device/pushChannel"
 import type { AlertEvent } from "../../types/api.generated"
 
-export interface FakePushChannel extends PushChannel {
+interface FakePushChannel extends PushChannel {
 	registeredTokens: Set<string>
 	receivePush: (
 		payload: Pick<AlertEvent, "title" | "body" | "deepLink"> & Partial<AlertEvent>,

@@ -1,7 +1,7 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from "expo-local-authentication"
 
 /** "unavailable" means that the phone has neither biometrics nor a passcode. */
-export type AuthenticationResult = "authenticated" | "cancelled" | "unavailable"
+type AuthenticationResult = "authenticated" | "cancelled" | "unavailable"
 
 export interface Authenticator {
 	isAvailable: () => Promise<boolean>

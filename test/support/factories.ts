@@ -2,7 +2,7 @@ import type * as Api from "../../types/api.generated"
 
 /** Thursday, 2:24 PM in Lagos. */
 export const NOW = new Date("2027-01-14T13:24:00Z")
-export const CHILD_ID = "00000000-0000-4000-8000-000000000001"
+const CHILD_ID = "00000000-0000-4000-8000-000000000001"
 export const SIBLING_ID = "00000000-0000-4000-8000-000000000002"
 export const REQUEST_ID = "00000000-0000-4000-8000-000000000003"
 export const ITEM_ID = "00000000-0000-4000-8000-000000000004"
