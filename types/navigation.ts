@@ -31,7 +31,11 @@ export type StackRoutes = {
 	Activity: ChildParams & { day?: string }
 	Requests: ChildParams
 	NewRequest: ChildParams
-	RequestDetail: ChildParams & { requestId: string; listed?: Snapshot<RequestResponse> }
+	RequestDetail: ChildParams & {
+		requestId: string
+		listed?: Snapshot<RequestResponse>
+		isNew?: boolean
+	}
 	Pickup: ChildParams
 	AddGuardian: ChildParams & { values?: GuardianFormValues }
 	GuardianDetail: ChildParams & { guardianId: string }

@@ -50,7 +50,7 @@ export function ResourcePlaceholder({
 	if (inline) {
 		return (
 			<Notice variant="warning" message={message}>
-				<Button small variant="link" label="Try again" onPress={retryRequest} />
+				<Button small variant="link" icon="refresh" label="Reload" onPress={retryRequest} />
 			</Notice>
 		)
 	}

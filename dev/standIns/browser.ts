@@ -16,6 +16,7 @@ div:has(+ [role="switch"]) {
 	width: 24px !important; height: 24px !important; margin-left: 3px !important;
 	top: 3px; background-color: #FFFFFF !important; box-shadow: none !important;
 }
+div:has(> [role="switch"]:disabled) { opacity: 0.5 }
 div:has(+ [role="switch"]:checked) { margin-left: -27px !important }
 `
 

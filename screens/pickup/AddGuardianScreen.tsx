@@ -6,6 +6,7 @@ import { Screen } from "../../components/layout/Screen"
 import { ScrollBody } from "../../components/layout/ScrollBody"
 import { PhotoField } from "../../components/pickup/PhotoField"
 import { SubmitButton } from "../../components/ui/Button"
+import { InvalidFormNotice } from "../../components/ui/InvalidFormNotice"
 import { Notice } from "../../components/ui/Notice"
 import { PhoneField } from "../../components/ui/PhoneField"
 import { ProgressBar } from "../../components/ui/ProgressBar"
@@ -31,7 +32,7 @@ export function AddGuardianScreen({
 }: ChildScreenProps<"AddGuardian">): ReactElement {
 	const { photoPicker } = useRuntime()
 	const submission = useGuardianSubmission(child.id)
-	const { control, handleSubmit, getValues } = useForm<GuardianFormValues>({
+	const { control, handleSubmit, getValues, formState } = useForm<GuardianFormValues>({
 		resolver: createResolver(validateGuardianForm),
 		defaultValues: route.params.values ?? EMPTY_VALUES,
 	})
@@ -56,6 +57,7 @@ export function AddGuardianScreen({
 			resource={family}
 			footer={
 				<>
+					<InvalidFormNotice errors={formState.errors} />
 					<Notice variant="danger" message={submission.errorMessage} />
 					{submission.isSubmitting && (
 						<ProgressBar

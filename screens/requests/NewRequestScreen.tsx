@@ -8,6 +8,7 @@ import { CollectorField } from "../../components/requests/CollectorField"
 import { ScheduleFields } from "../../components/requests/ScheduleFields"
 import { SubmitButton } from "../../components/ui/Button"
 import { ChoiceTiles } from "../../components/ui/ChoiceTiles"
+import { InvalidFormNotice } from "../../components/ui/InvalidFormNotice"
 import { Notice } from "../../components/ui/Notice"
 import { TextField } from "../../components/ui/TextField"
 import { createResolver } from "../../helpers/forms"
@@ -30,7 +31,7 @@ export function NewRequestScreen({
 	family,
 }: ChildScreenProps<"NewRequest">): ReactElement {
 	const today = useToday()
-	const { control, handleSubmit } = useForm<RequestFormValues>({
+	const { control, handleSubmit, formState } = useForm<RequestFormValues>({
 		resolver: createResolver(validateRequestForm),
 		defaultValues: {
 			type: "absence",
@@ -44,7 +45,12 @@ export function NewRequestScreen({
 	const type = useController({ control, name: "type", rules: { deps: ["time", "guardianId"] } })
 	const reason = useController({ control, name: "reason" })
 	const submission = useRequestSubmission(child.id, (listed) =>
-		navigation.replace("RequestDetail", { childId: child.id, requestId: listed.body.id, listed }),
+		navigation.replace("RequestDetail", {
+			childId: child.id,
+			requestId: listed.body.id,
+			listed,
+			isNew: true,
+		}),
 	)
 	useDiscardGuard(reason.field.value !== "")
 
@@ -60,6 +66,7 @@ export function NewRequestScreen({
 			resource={family}
 			footer={
 				<>
+					<InvalidFormNotice errors={formState.errors} />
 					<Notice variant="danger" message={submission.errorMessage} />
 					<SubmitButton
 						label="Send to school"

@@ -21,7 +21,7 @@ export function RequestDetailScreen({
 	route,
 	child,
 }: ChildScreenProps<"RequestDetail">): ReactElement {
-	const { requestId, listed } = route.params
+	const { requestId, listed, isNew } = route.params
 	const resource = useRequest(requestId, listed)
 	const cancellation = useRequestCancellation(child.id, requestId)
 	const confirmAction = useConfirmation()
@@ -72,6 +72,9 @@ export function RequestDetailScreen({
 			}
 		>
 			<ScrollBody onRefresh={resource.refresh}>
+				{isNew && request.status === "pending" && (
+					<Notice variant="success" message="Sent to the school." />
+				)}
 				{needsAnotherGuardian(request, today) && (
 					<Notice
 						variant="danger"

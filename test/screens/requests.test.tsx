@@ -100,6 +100,7 @@ describe("New request", () => {
 
 		await pressButtons("Send to school")
 
+		expect(screen.getByText("Sent to the school.")).toBeVisible()
 		expect(screen.getByText("Waiting for the school")).toBeVisible()
 	})
 
