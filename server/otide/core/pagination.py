@@ -58,6 +58,10 @@ class PagedQuery:
         query._statement = self._statement.where(condition)
         return query
 
+    def filter_by_value(self, column: QueryableAttribute[Any], value: object) -> Self:
+        """Limit the rows to those whose `column` equals `value`. None leaves them unfiltered."""
+        return self if value is None else self.where(column == value)
+
     async def fetch_page(
         self, database: AsyncSession, *, cursor: str | None, **parameters: object
     ) -> Page:

@@ -10,7 +10,7 @@ from otide.core.database import AnyRow
 from otide.core.errors import NotFoundError
 from otide.domain.accounts.caller import ParentCaller
 from otide.domain.cards.models import BlockedReason, Card, CardStatus
-from otide.domain.cards.queries import SERIAL_SUFFIX_LENGTH, get_card_row
+from otide.domain.cards.queries import describe_card, get_card_row
 from otide.domain.notifications.audiences import ChildAudience
 from otide.domain.notifications.deep_links import build_child_link
 from otide.domain.notifications.models import AlertKind
@@ -41,13 +41,15 @@ async def block_card(
         card.status = CardStatus.BLOCKED
         card.blocked_reason = reason
         card.blocked_at = now
+        description = describe_card(
+            kind=card.kind, child_name=child.full_name, serial_number=card.serial_number
+        )
         alert = Alert(
             audience=ChildAudience(child.id),
             kind=AlertKind.SECURITY,
             title="Card blocked",
             body=(
-                f"Another parent reported the {card.kind} card for {child.full_name}, ending "
-                f"{card.serial_number[-SERIAL_SUFFIX_LENGTH:]}, as {reason}. "
+                f"Another parent reported the {description}, as {reason}. "
                 "The school has been asked to issue a new one."
             ),
             deep_link=build_child_link(child.id, "cards"),

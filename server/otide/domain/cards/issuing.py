@@ -10,7 +10,7 @@ from otide.core.database import AnyRow
 from otide.core.errors import DomainError, ErrorCode, NotFoundError, ValidationFailedError
 from otide.core.schema import Identifier, Schema
 from otide.domain.cards.models import Card, CardKind, CardStatus
-from otide.domain.cards.queries import SERIAL_SUFFIX_LENGTH, get_card_row
+from otide.domain.cards.queries import describe_card, get_card_row
 from otide.domain.guardians.models import Guardian
 from otide.domain.notifications.audiences import ChildAudience
 from otide.domain.notifications.deep_links import build_child_link
@@ -89,13 +89,13 @@ async def _mark_replaced(database: AsyncSession, *, new_card: NewCard, now: date
 
 
 def _build_replacement_alert(child: Child, card: Card) -> Alert:
+    description = describe_card(
+        kind=card.kind, child_name=child.full_name, serial_number=card.serial_number
+    )
     return Alert(
         audience=ChildAudience(child.id),
         kind=AlertKind.SECURITY,
         title="New card issued",
-        body=(
-            f"The school has issued a new {card.kind} card for {child.full_name}, ending "
-            f"{card.serial_number[-SERIAL_SUFFIX_LENGTH:]}. The old card no longer works."
-        ),
+        body=f"The school has issued a new {description}. The old card no longer works.",
         deep_link=build_child_link(child.id, "cards"),
     )

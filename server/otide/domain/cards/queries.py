@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from otide.core.database import AnyRow
 from otide.core.pagination import SCHOOL_PAGE_SIZE, Page, PagedQuery
-from otide.domain.cards.models import Card, CardStatus
+from otide.domain.cards.models import Card, CardKind, CardStatus
 from otide.domain.guardians.models import Guardian, GuardianStatus
 from otide.domain.schools.models import School
 
@@ -45,9 +45,14 @@ SCHOOL_CARD_PAGES = PagedQuery(
 async def list_school_cards(
     database: AsyncSession, *, school: School, status: CardStatus | None, cursor: str | None
 ) -> Page:
-    query = SCHOOL_CARD_PAGES if status is None else SCHOOL_CARD_PAGES.where(Card.status == status)
+    query = SCHOOL_CARD_PAGES.filter_by_value(Card.status, status)
     return await query.fetch_page(database, cursor=cursor, school_id=school.id)
 
 
 async def get_card_row(database: AsyncSession, *, card_id: UUID) -> AnyRow:
     return (await database.execute(CARD_ROWS.where(Card.id == card_id))).one()
+
+
+def describe_card(*, kind: CardKind, child_name: str, serial_number: str) -> str:
+    """Name a card in an alert, with only the end of its serial number."""
+    return f"{kind} card for {child_name}, ending {serial_number[-SERIAL_SUFFIX_LENGTH:]}"

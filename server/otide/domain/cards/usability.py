@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from otide.core.clock import format_day, format_lagos_time, get_lagos_date
 from otide.core.database import match_any, match_any_parameter
 from otide.domain.cards.models import Card, CardKind
-from otide.domain.cards.queries import SERIAL_SUFFIX_LENGTH
+from otide.domain.cards.queries import describe_card
 from otide.domain.guardians.models import Guardian, GuardianStatus
 from otide.domain.notifications.audiences import ChildAudience
 from otide.domain.notifications.deep_links import build_child_link
@@ -120,13 +120,15 @@ async def report_card_misuses(
 
 def _build_misuse_alert(misuse: CardMisuse) -> Alert:
     card = misuse.card
+    description = describe_card(
+        kind=card.kind, child_name=card.child_name, serial_number=card.serial_number
+    )
     return Alert(
         audience=ChildAudience(card.child_id),
         kind=AlertKind.SECURITY,
         title="Someone tried a blocked card",
         body=(
-            f"The blocked {card.kind} card for {card.child_name}, ending "
-            f"{card.serial_number[-SERIAL_SUFFIX_LENGTH:]}, was tried at the school "
+            f"The blocked {description}, was tried at the school "
             f"{misuse.location} at {format_lagos_time(misuse.at)} on "
             f"{format_day(get_lagos_date(misuse.at))}."
         ),

@@ -50,9 +50,7 @@ class GuardianDecision(Schema):
 async def list_school_guardians(
     database: AsyncSession, *, school: School, status: GuardianStatus | None, cursor: str | None
 ) -> Page:
-    query = SCHOOL_GUARDIAN_PAGES
-    if status is not None:
-        query = query.where(Guardian.status == status)
+    query = SCHOOL_GUARDIAN_PAGES.filter_by_value(Guardian.status, status)
     return await query.fetch_page(database, cursor=cursor, school_id=school.id)
 
 

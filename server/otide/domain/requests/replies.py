@@ -42,9 +42,7 @@ class RequestReply(Schema):
 async def list_school_requests(
     database: AsyncSession, *, school: School, status: RequestStatus | None, cursor: str | None
 ) -> Page:
-    query = SCHOOL_REQUEST_PAGES
-    if status is not None:
-        query = query.where(ParentRequest.status == status)
+    query = SCHOOL_REQUEST_PAGES.filter_by_value(ParentRequest.status, status)
     return await query.fetch_page(database, cursor=cursor, school_id=school.id)
 
 
