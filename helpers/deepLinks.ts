@@ -14,7 +14,10 @@ const CHILD_SCREENS_BY_PATH = new Map([
 	["/wallet", "Wallet" as const],
 ])
 
-export const TODAY_TARGET: StackTarget = { name: "Tabs", params: { screen: "Today" } }
+/** A new object each time: navigation ignores a target that it has already opened. */
+export function createTodayTarget(): StackTarget {
+	return { name: "Tabs", params: { screen: "Today" } }
+}
 
 /** Returns the screen that `link` opens. An unknown link opens Today. */
 export function resolveDeepLink(link: string): StackTarget {
@@ -31,5 +34,5 @@ export function resolveDeepLink(link: string): StackTarget {
 
 	const [, childId, path = ""] = CHILD_LINK_PATTERN.exec(link) ?? []
 	const name = CHILD_SCREENS_BY_PATH.get(path)
-	return childId && name ? { name, params: { childId } } : TODAY_TARGET
+	return childId && name ? { name, params: { childId } } : createTodayTarget()
 }

@@ -10,7 +10,7 @@ import { ListRow } from "../../components/ui/ListRow"
 import { Typography } from "../../components/ui/Typography"
 import { ALERT_APPEARANCES } from "../../helpers/alerts"
 import { formatLagosTime, formatRelativeDay, getLagosDay } from "../../helpers/dates"
-import { resolveDeepLink, TODAY_TARGET } from "../../helpers/deepLinks"
+import { createTodayTarget, resolveDeepLink } from "../../helpers/deepLinks"
 import { joinDetails } from "../../helpers/text"
 import { useToday } from "../../hooks/useClock"
 import { useInboxItem, useMarkItemRead } from "../../hooks/useInbox"
@@ -50,7 +50,7 @@ export function InboxItemScreen({
 		if (isUnread) void markItemRead(itemId)
 	}, [isUnread, itemId])
 	useEffect(() => {
-		if (isGone) navigation.dispatch(createNavigationAction(TODAY_TARGET))
+		if (isGone) navigation.dispatch(createNavigationAction(createTodayTarget()))
 	}, [isGone, navigation])
 
 	if (!item) {

@@ -86,3 +86,14 @@ it.each(["otide://unknown", `otide://children/${SIBLING_ID}/wallet`, `otide://in
 		expect(screen.getByRole("tab", { name: "Today" })).toBeSelected()
 	},
 )
+
+it("opens Today for a second unknown link too", async () => {
+	phone.services.pushChannel.openPush({ id: "alert-1", deepLink: "otide://unknown" })
+	await phone.launchSignedIn()
+	await openTab("Settings")
+
+	act(() => phone.services.pushChannel.openPush({ id: "alert-2", deepLink: "otide://unknown" }))
+	await advanceTime()
+
+	expect(screen.getByRole("tab", { name: "Today" })).toBeSelected()
+})
